@@ -1,18 +1,8 @@
 import { useEffect, type ReactElement } from 'react';
-import { Platform, StyleSheet } from 'react-native';
-import {
-  Camera,
-  useCameraDevice,
-  useCodeScanner,
-  type CameraRuntimeError,
-  type DeviceFilter,
-} from 'react-native-vision-camera';
+import { StyleSheet } from 'react-native';
+import { Camera, useCodeScanner, type CameraRuntimeError } from 'react-native-vision-camera';
 import type { ScannerViewProps } from '../AppServices';
-
-/** A Pro iPhone's main lens cannot focus close. A multi-lens device switches lens by itself. */
-const MULTI_LENS_FILTER: DeviceFilter = {
-  physicalDevices: ['ultra-wide-angle-camera', 'wide-angle-camera', 'telephoto-camera'],
-};
+import { useBackCamera } from './useBackCamera';
 
 /** Android reopens the camera by itself after this error. The library's types omit the code. */
 const RECOVERABLE_ERROR_CODE: string = 'session/recoverable-error';
@@ -24,7 +14,7 @@ export function ScannerView({
   onReady,
   onError,
 }: ScannerViewProps): ReactElement | null {
-  const device = useCameraDevice('back', Platform.OS === 'ios' ? MULTI_LENS_FILTER : undefined);
+  const { device, isMissing } = useBackCamera();
 
   const codeScanner = useCodeScanner({
     codeTypes: ['qr'],
@@ -37,10 +27,10 @@ export function ScannerView({
   });
 
   useEffect(() => {
-    if (device === undefined) {
+    if (isMissing) {
       onError('noDevice');
     }
-  }, [device, onError]);
+  }, [isMissing, onError]);
 
   function handleError(error: CameraRuntimeError): void {
     if (error.code !== RECOVERABLE_ERROR_CODE) {

@@ -7,12 +7,7 @@ export function createStorage(namespace: string): KeyValueStorage {
   return {
     getItem: key => AsyncStorage.getItem(prefix + key),
     setItem: (key, value) => AsyncStorage.setItem(prefix + key, value),
-    async multiRemove(keys) {
-      // AsyncStorage rejects an empty list.
-      if (keys.length > 0) {
-        await AsyncStorage.multiRemove(keys.map(key => prefix + key));
-      }
-    },
+    multiRemove: keys => AsyncStorage.multiRemove(keys.map(key => prefix + key)),
     async getAllKeys() {
       const keys = await AsyncStorage.getAllKeys();
       return keys.filter(key => key.startsWith(prefix)).map(key => key.slice(prefix.length));
