@@ -1,0 +1,6 @@
+import { decodePercent, lowerCaseOrigin } from './url';
+
+/** Returns a key that is equal for two spellings of one link. It is not a URL to send. */
+export function getUrlKey(url: string): string {
+  return decodePercent(lowerCaseOrigin(url));
+}
