@@ -1,0 +1,6 @@
+import { createRoot } from 'react-dom/client';
+import '../fonts.css';
+import './panel.css';
+import { PreviewPage } from './PreviewPage';
+
+createRoot(document.getElementById('root') as HTMLElement).render(<PreviewPage />);
