@@ -4,7 +4,7 @@ import { XmlError } from './XmlError';
 import { XmlScanner } from './XmlScanner';
 
 export const MAX_XML_DEPTH = 32;
-/** Bounds the memory of the tree. A document response of 20 MB has about 500,000 elements. */
+/** Bounds the memory of the tree. A document response of 20 MB has up to 700,000 elements. */
 export const MAX_XML_ELEMENT_COUNT = 1_000_000;
 
 const BYTE_ORDER_MARK = '\ufeff';
@@ -23,6 +23,7 @@ export function parseXml(source: string): XmlElement {
 
 class XmlParser {
   private readonly scanner: XmlScanner;
+  private readonly localNamesByTagName = new Map<string, string>();
   private elementCount = 0;
 
   constructor(source: string) {
@@ -48,7 +49,7 @@ class XmlParser {
     this.checkLimits(depth);
     scanner.expectLiteral('<');
     const tagName = scanner.readName();
-    const name = tagName.slice(tagName.indexOf(':') + 1);
+    const name = this.getLocalName(tagName);
     this.skipAttributes();
     if (scanner.peekCharacter(0) === '/') {
       scanner.expectLiteral('/>');
@@ -70,7 +71,10 @@ class XmlParser {
       text += decodeText(scanner.readUntil('<'), textIndex);
       const marker = scanner.peekCharacter(1);
       if (marker === '/') {
-        return children ? { name, text: '', children } : { name, text, children: NO_CHILDREN };
+        // The copy drops the spare capacity that `push` reserves.
+        return children
+          ? { name, text: '', children: children.slice() }
+          : { name, text, children: NO_CHILDREN };
       }
       if (marker === '!' && scanner.skipLiteral('<![CDATA[')) {
         text += normaliseLineBreaks(scanner.readThrough(']]>'));
@@ -82,6 +86,16 @@ class XmlParser {
         scanner.skipWhiteSpace();
       }
     }
+  }
+
+  /** Elements of one name share one string, which keeps a large tree small. */
+  private getLocalName(tagName: string): string {
+    let localName = this.localNamesByTagName.get(tagName);
+    if (localName === undefined) {
+      localName = tagName.slice(tagName.indexOf(':') + 1);
+      this.localNamesByTagName.set(tagName, localName);
+    }
+    return localName;
   }
 
   private skipAttributes(): void {

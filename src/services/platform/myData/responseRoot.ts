@@ -43,6 +43,9 @@ export function findResponseFailure(root: XmlElement): Failure | undefined {
 }
 
 function parseBody(body: string): XmlElement {
+  if (body === '') {
+    throw createInvalidResponseError('The body is empty');
+  }
   try {
     return parseXml(body);
   } catch (error) {
