@@ -27,7 +27,10 @@ module.exports = {
       rules: {
         'no-console': 'error',
         '@typescript-eslint/no-explicit-any': 'error',
-        '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+        '@typescript-eslint/explicit-function-return-type': [
+          'error',
+          { allowExpressions: true, allowedNames: ['createStyles'] },
+        ],
         'no-restricted-globals': [
           'error',
           { name: 'URL', message: "React Native's URL misreads hosts and query values." },

@@ -42,3 +42,13 @@ export function getFailure(error: unknown): Failure {
     ? error.failure
     : { kind: 'invalidResponse', detail: error instanceof Error ? error.name : 'Unknown error' };
 }
+
+/** Whether the same request may succeed a moment later without the user changing anything. */
+export function isTransientFailure({ kind }: Failure): boolean {
+  return ['offline', 'timeout', 'unavailable', 'invalidResponse', 'rateLimited'].includes(kind);
+}
+
+/** Whether the user has to enter the account's key again. */
+export function isKeyFailure({ kind }: Failure): boolean {
+  return kind === 'unauthorized' || kind === 'keyUnreadable';
+}

@@ -1,0 +1,7 @@
+/** Returns a version 4 UUID. Local identifiers are no secret, so `Math.random` is enough. */
+export function createId(): string {
+  return 'xxxxxxxx-xxxx-4xxx-yxxx-xxxxxxxxxxxx'.replace(/[xy]/g, placeholder => {
+    const digit = Math.floor(Math.random() * 16);
+    return (placeholder === 'x' ? digit : 8 + (digit % 4)).toString(16);
+  });
+}
