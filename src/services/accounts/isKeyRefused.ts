@@ -1,0 +1,23 @@
+import type { Account } from '../../domain/account';
+import { getFailure } from '../../domain/failure';
+import type { AppCore } from '../AppCore';
+import { queryKeys } from '../queryKeys';
+
+const KEY_CHECK_INTERVAL_MS = 5 * 60_000;
+
+/** Tells a wrong key from a note of another company. It spends a document call, so it is cached. */
+export function isKeyRefused(core: AppCore, account: Account): Promise<boolean> {
+  return core.queryClient.fetchQuery({
+    queryKey: queryKeys.keyCheck(account.id, account.keyRef),
+    queryFn: async () => {
+      try {
+        await core.platform.verifyAccount(await core.accounts.getCredentials(account));
+        return false;
+      } catch (error) {
+        return getFailure(error).kind === 'unauthorized';
+      }
+    },
+    staleTime: KEY_CHECK_INTERVAL_MS,
+    gcTime: KEY_CHECK_INTERVAL_MS,
+  });
+}

@@ -1,0 +1,123 @@
+import type { Account } from '../../domain/account';
+import { stopsBatchRun, type BatchItem, type BatchRun, type BatchSkip } from '../../domain/batch';
+import type { Failure } from '../../domain/failure';
+import type { AppCore } from '../AppCore';
+import { getNoteReadQuery } from '../notes/noteReadQuery';
+import { queryKeys } from '../queryKeys';
+import { setSessionValue } from '../sessionValues';
+import { updateBatchRun } from '../storage/batchWork';
+import { submitDeclaration, type SubmitResult } from './submitDeclaration';
+
+/** A note to declare. `resendOfId` names the unanswered declaration that the user was warned about. */
+export interface BatchTarget {
+  item: BatchItem;
+  resendOfId?: string;
+}
+
+/** What the run is doing in this process. Its results are in storage. */
+export interface BatchProgress {
+  isRunning: boolean;
+  currentUrl?: string;
+  isStopRequested?: boolean;
+  /** The failure that stopped the run by itself. */
+  stopFailure?: Failure;
+}
+
+export function getBatchProgress(core: AppCore, accountId: string): BatchProgress | undefined {
+  return core.queryClient.getQueryData(queryKeys.batchProgress(accountId));
+}
+
+function setProgress(core: AppCore, accountId: string, progress: BatchProgress): void {
+  setSessionValue(core.queryClient, queryKeys.batchProgress(accountId), progress);
+}
+
+function getSkip(result: SubmitResult): BatchSkip | undefined {
+  if (result.kind === 'sent') {
+    return undefined;
+  }
+  return result.kind === 'failed' ? result.failure : result;
+}
+
+function getResultFailure(result: SubmitResult): Failure | undefined {
+  if (result.kind === 'sent') {
+    return result.declaration.failure;
+  }
+  return result.kind === 'failed' ? result.failure : undefined;
+}
+
+async function declareTarget(
+  core: AppCore,
+  account: Account,
+  run: BatchRun,
+  { item, resendOfId }: BatchTarget,
+): Promise<SubmitResult> {
+  const locator = { url: item.url };
+  const result = await submitDeclaration(core, {
+    account,
+    locator,
+    role: 'carrier',
+    request: run.request,
+    seenMovementIds: item.seenMovementIds,
+    resendOfId,
+    batchId: run.id,
+  });
+  await updateBatchRun(core.store, account.id, current => ({
+    ...current,
+    items: current.items.map(other =>
+      other.url === item.url ? { ...other, skip: getSkip(result) } : other,
+    ),
+  }));
+  if (result.kind === 'sent') {
+    void core.limitBackgroundRead(() =>
+      core.queryClient.prefetchQuery(getNoteReadQuery(core, account, locator)),
+    );
+  }
+  return result;
+}
+
+async function declareTargets(
+  core: AppCore,
+  account: Account,
+  run: BatchRun,
+  targets: BatchTarget[],
+): Promise<Failure | undefined> {
+  for (const target of targets) {
+    if (getBatchProgress(core, account.id)?.isStopRequested) {
+      return undefined;
+    }
+    setProgress(core, account.id, { isRunning: true, currentUrl: target.item.url });
+    const failure = getResultFailure(await declareTarget(core, account, run, target));
+    if (failure && stopsBatchRun(failure)) {
+      return failure;
+    }
+  }
+  return undefined;
+}
+
+/**
+ * Declares `targets` of the account's saved run one after another. It goes on when its screen
+ * closes, and does nothing while the account has a run in progress.
+ */
+export async function runBatch(
+  core: AppCore,
+  account: Account,
+  run: BatchRun,
+  targets: BatchTarget[],
+): Promise<void> {
+  if (getBatchProgress(core, account.id)?.isRunning) {
+    return;
+  }
+  setProgress(core, account.id, { isRunning: true });
+  await updateBatchRun(core.store, account.id, current => ({ ...current, isRunning: true }));
+  const stopFailure = await declareTargets(core, account, run, targets);
+  await updateBatchRun(core.store, account.id, current => ({ ...current, isRunning: false }));
+  setProgress(core, account.id, { isRunning: false, stopFailure });
+}
+
+/** Stops before the next note. A request in flight is never aborted. */
+export function stopBatch(core: AppCore, accountId: string): void {
+  const progress = getBatchProgress(core, accountId);
+  if (progress?.isRunning) {
+    setProgress(core, accountId, { ...progress, isStopRequested: true });
+  }
+}

@@ -1,0 +1,143 @@
+import type { QueryClient } from '@tanstack/react-query';
+import type { Account } from '../../domain/account';
+import { FailureError } from '../../domain/failure';
+import type { AccountFormValues } from '../../domain/forms/accountForm';
+import { createId } from '../../domain/id';
+import type { KeychainService } from '../AppServices';
+import type { Credentials } from '../platform/PlatformClient';
+import { queryKeys } from '../queryKeys';
+import { PROFILE_NAME, records } from './records';
+import { ACCOUNT_KEY_PREFIX, guardStorage, type RecordStore } from './RecordStore';
+
+function withActiveAccount(accounts: Account[], activeId: string | undefined): Account[] {
+  return accounts.map(account => ({ ...account, isActive: account.id === activeId }));
+}
+
+/** The accounts and their API keys. A key goes to the keychain and nowhere else. */
+export class AccountStore {
+  private isListIntact = false;
+
+  constructor(
+    private readonly store: RecordStore,
+    private readonly keychain: KeychainService,
+    private readonly queryClient: QueryClient,
+  ) {}
+
+  /** Reads the account list at start-up, and rebuilds it from the profiles when it is corrupt. */
+  async loadAccounts(): Promise<void> {
+    if ((await this.store.read(records.accounts)) !== null) {
+      this.isListIntact = true;
+      return;
+    }
+    const profileSuffix = `/${PROFILE_NAME}`;
+    const keys = await this.store.listKeys(ACCOUNT_KEY_PREFIX);
+    const profiles = await Promise.all(
+      keys
+        .filter(key => key.slice(key.indexOf('/')) === profileSuffix)
+        .map(key => this.store.read(records.profile(key.slice(0, -profileSuffix.length)))),
+    );
+    const accounts = profiles
+      .filter(profile => profile !== null)
+      .sort((first, second) => first.createdAt.localeCompare(second.createdAt));
+    this.store.put(records.accounts, withActiveAccount(accounts, accounts[0]?.id));
+  }
+
+  async getCredentials({ apiUser, keyRef, vat }: Account): Promise<Credentials> {
+    const apiKey = await this.keychain.readKey(keyRef).catch(() => undefined);
+    if (!apiKey) {
+      throw new FailureError({ kind: 'keyUnreadable' });
+    }
+    return { apiUser, apiKey, vat };
+  }
+
+  /**
+   * Saves verified credentials as the active account, in place of `previous` when given. A new
+   * VAT number is another company, so it gets a new `id` and none of the previous records.
+   */
+  saveAccount(values: AccountFormValues, previous?: Account): Promise<Account> {
+    return this.store.runExclusive(async () => {
+      const { apiKey, ...fields } = values;
+      const account: Account = {
+        ...fields,
+        id: previous?.vat === values.vat ? previous.id : createId(),
+        keyRef: createId(),
+        isActive: true,
+        createdAt: previous?.createdAt ?? new Date().toISOString(),
+      };
+      const accounts = await this.readAccounts();
+      const savedAccounts = previous
+        ? accounts.map(other => (other.id === previous.id ? account : other))
+        : [...accounts, account];
+
+      await guardStorage(this.keychain.saveKey(account.keyRef, apiKey));
+      try {
+        await this.store.commit(records.accounts, withActiveAccount(savedAccounts, account.id));
+      } catch (error) {
+        await this.discardKey(account.keyRef);
+        throw error;
+      }
+      this.store.put(records.profile(account.id), account);
+
+      if (previous) {
+        await this.discardKey(previous.keyRef);
+      }
+      if (previous && previous.id !== account.id) {
+        await this.store.removeAccount(previous.id);
+        this.queryClient.removeQueries({ queryKey: queryKeys.account(previous.id) });
+      }
+      return account;
+    });
+  }
+
+  renameAccount(account: Account, label: string): Promise<void> {
+    return this.store.runExclusive(async () => {
+      const accounts = await this.readAccounts();
+      await this.store.commit(
+        records.accounts,
+        accounts.map(other => (other.id === account.id ? { ...other, label } : other)),
+      );
+      this.store.put(records.profile(account.id), { ...account, label });
+    });
+  }
+
+  activateAccount(accountId: string): Promise<void> {
+    return this.store.update(records.accounts, accounts =>
+      withActiveAccount(accounts ?? [], accountId),
+    );
+  }
+
+  /** The row goes last, so an interrupted deletion stays visible and can be repeated. */
+  removeAccount({ id, keyRef }: Account): Promise<void> {
+    return this.store.runExclusive(async () => {
+      await guardStorage(this.keychain.removeKey(keyRef));
+      await this.store.removeAccount(id);
+      const remaining = (await this.readAccounts()).filter(account => account.id !== id);
+      const active = remaining.find(account => account.isActive) ?? remaining[0];
+      await this.store.commit(records.accounts, withActiveAccount(remaining, active?.id));
+      this.queryClient.removeQueries({ queryKey: queryKeys.account(id) });
+    });
+  }
+
+  /** iOS keeps keychain entries after an uninstall. A damaged list proves no key unused. */
+  removeOrphanedKeys(): Promise<void> {
+    return this.store.runExclusive(async () => {
+      if (!this.isListIntact) {
+        return;
+      }
+      const usedKeyRefs = (await this.readAccounts()).map(account => account.keyRef);
+      const keyRefs = await this.keychain.listKeyRefs().catch(() => []);
+      for (const keyRef of keyRefs.filter(ref => !usedKeyRefs.includes(ref))) {
+        await this.discardKey(keyRef);
+      }
+    });
+  }
+
+  private async readAccounts(): Promise<Account[]> {
+    return (await this.store.read(records.accounts)) ?? [];
+  }
+
+  /** An entry that survives this is unused, and the next start-up removes it. */
+  private discardKey(keyRef: string): Promise<void> {
+    return this.keychain.removeKey(keyRef).catch(() => undefined);
+  }
+}

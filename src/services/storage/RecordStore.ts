@@ -1,0 +1,131 @@
+import type { QueryClient, QueryKey } from '@tanstack/react-query';
+import { FailureError } from '../../domain/failure';
+import type { KeyValueStorage } from '../AppServices';
+import { createLimiter } from '../createLimiter';
+import { queryKeys } from '../queryKeys';
+import type { StoredRecord } from './records';
+
+export interface RecordQuery<Value> {
+  queryKey: QueryKey;
+  queryFn(): Promise<Value>;
+  staleTime: number;
+}
+
+export const ACCOUNT_KEY_PREFIX = 'account/';
+
+function getAccountPrefix(accountId: string): string {
+  return `${ACCOUNT_KEY_PREFIX}${accountId}/`;
+}
+
+function getStorageKey({ accountId, name }: StoredRecord<unknown>): string {
+  return accountId ? getAccountPrefix(accountId) + name : name;
+}
+
+function getQueryKey({ accountId, name }: StoredRecord<unknown>): QueryKey {
+  return queryKeys.record(accountId, name);
+}
+
+function parseJson(text: string | null): unknown {
+  try {
+    return text === null ? undefined : JSON.parse(text);
+  } catch {
+    return null;
+  }
+}
+
+/** Replaces the error of a storage or keychain operation, which could quote the stored value. */
+export async function guardStorage<Result>(operation: Promise<Result>): Promise<Result> {
+  try {
+    return await operation;
+  } catch {
+    throw new FailureError({ kind: 'storageFailed' });
+  }
+}
+
+/** JSON records in AsyncStorage. The query cache is their memory, so screens follow each write. */
+export class RecordStore {
+  /** Runs one read-modify-write at a time. A task must not call `runExclusive` again. */
+  readonly runExclusive = createLimiter(1);
+  private readonly removedAccountIds = new Set<string | undefined>();
+  private readonly writeErrorListeners = new Set<() => void>();
+
+  constructor(
+    private readonly storage: KeyValueStorage,
+    private readonly queryClient: QueryClient,
+  ) {}
+
+  getQuery<Value>(record: StoredRecord<Value>): RecordQuery<Value> {
+    return {
+      queryKey: getQueryKey(record),
+      queryFn: async () =>
+        record.parse(parseJson(await guardStorage(this.storage.getItem(getStorageKey(record))))),
+      staleTime: Infinity,
+    };
+  }
+
+  read<Value>(record: StoredRecord<Value>): Promise<Value> {
+    return this.queryClient.ensureQueryData(this.getQuery(record));
+  }
+
+  /** Shows `value` once it is on disk, and rejects when it cannot be written. */
+  async commit<Value>(record: StoredRecord<Value>, value: Value): Promise<void> {
+    if (this.removedAccountIds.has(record.accountId)) {
+      throw new FailureError({ kind: 'storageFailed' });
+    }
+    await guardStorage(this.storage.setItem(getStorageKey(record), JSON.stringify(value)));
+    this.queryClient.setQueryData<unknown>(getQueryKey(record), value);
+  }
+
+  /** Shows `value` at once and writes it in the background, so a full disk hides no AADE result. */
+  put<Value>(record: StoredRecord<Value>, value: Value): void {
+    if (!this.removedAccountIds.has(record.accountId)) {
+      this.queryClient.setQueryData<unknown>(getQueryKey(record), value);
+      this.reportFailure(this.storage.setItem(getStorageKey(record), JSON.stringify(value)));
+    }
+  }
+
+  /** Applies `change` to the current value and puts the result. */
+  update<Value>(record: StoredRecord<Value>, change: (value: Value) => Value): Promise<void> {
+    return this.runExclusive(async () => this.put(record, change(await this.read(record))));
+  }
+
+  remove(record: StoredRecord<unknown>): void {
+    if (!this.removedAccountIds.has(record.accountId)) {
+      this.queryClient.setQueryData(getQueryKey(record), record.parse(undefined));
+      this.reportFailure(this.storage.multiRemove([getStorageKey(record)]));
+    }
+  }
+
+  /** Storage keys that start with `prefix`, without that prefix. */
+  async listKeys(prefix: string): Promise<string[]> {
+    const keys = await guardStorage(this.storage.getAllKeys());
+    return keys.filter(key => key.startsWith(prefix)).map(key => key.slice(prefix.length));
+  }
+
+  listNames(accountId: string, namePrefix: string): Promise<string[]> {
+    return this.listKeys(getAccountPrefix(accountId) + namePrefix);
+  }
+
+  /** Deletes the account's records, and drops whatever a request in flight writes afterwards. */
+  async removeAccount(accountId: string): Promise<void> {
+    this.removedAccountIds.add(accountId);
+    try {
+      const prefix = getAccountPrefix(accountId);
+      const names = await this.listKeys(prefix);
+      await guardStorage(this.storage.multiRemove(names.map(name => prefix + name)));
+    } catch (error) {
+      this.removedAccountIds.delete(accountId);
+      throw error;
+    }
+  }
+
+  /** Calls `listener` when a background write fails. Returns the function that unsubscribes. */
+  subscribeToWriteErrors(listener: () => void): () => void {
+    this.writeErrorListeners.add(listener);
+    return () => this.writeErrorListeners.delete(listener);
+  }
+
+  private reportFailure(write: Promise<void>): void {
+    write.catch(() => this.writeErrorListeners.forEach(listener => listener()));
+  }
+}

@@ -1,0 +1,111 @@
+import type { Account, AccountDefaults } from '../../domain/account';
+import type { BatchWork } from '../../domain/batch';
+import type { Declaration } from '../../domain/declaration';
+import type { NoteContent } from '../../domain/note';
+import type { NoteSummary } from '../../domain/noteSummary';
+import { DEFAULT_SETTINGS, type Settings } from '../../domain/settings';
+import type { StoredNote } from '../../domain/storedNote';
+import {
+  isAccount,
+  isAccountDefaults,
+  isBatchWork,
+  isDeclaration,
+  isNoteContent,
+  isNoteSummary,
+  isSettings,
+  isStoredNote,
+} from './formatGuards';
+import { arrayOf, filterValid, isNumber, isString, type Guard } from './guards';
+
+/** One AsyncStorage entry. */
+export interface StoredRecord<Value> {
+  accountId?: string;
+  name: string;
+  /** `json` is undefined when the entry is absent, and null when it is not JSON. */
+  parse(json: unknown): Value;
+}
+
+export const NOTE_NAME_PREFIX = 'note/';
+export const PROFILE_NAME = 'profile';
+
+function parseOr<Value, Fallback>(
+  guard: Guard<Value>,
+  fallback: Fallback,
+): (json: unknown) => Value | Fallback {
+  return json => (guard(json) ? json : fallback);
+}
+
+/** A list that other entries can rebuild: null tells the caller that it is corrupt. */
+function parseRebuildableList<Item>(guard: Guard<Item>): (json: unknown) => Item[] | null {
+  return json => (json === undefined ? [] : parseOr(arrayOf(guard), null)(json));
+}
+
+/** Every entry of the storage format. */
+export const records = {
+  formatVersion: {
+    name: 'formatVersion',
+    parse: parseOr(isNumber, null),
+  } satisfies StoredRecord<number | null>,
+
+  settings: {
+    name: 'settings',
+    parse: parseOr(isSettings, DEFAULT_SETTINGS),
+  } satisfies StoredRecord<Settings>,
+
+  accounts: {
+    name: 'accounts',
+    parse: parseRebuildableList(isAccount),
+  } satisfies StoredRecord<Account[] | null>,
+
+  /** A copy of one account, from which a corrupt account list is rebuilt. */
+  profile: (accountId: string): StoredRecord<Account | null> => ({
+    accountId,
+    name: PROFILE_NAME,
+    parse: parseOr(isAccount, null),
+  }),
+
+  defaults: (accountId: string): StoredRecord<AccountDefaults> => ({
+    accountId,
+    name: 'defaults',
+    parse: parseOr(isAccountDefaults, { recentVehicles: [] }),
+  }),
+
+  /** Most recently scanned first. */
+  noteIndex: (accountId: string): StoredRecord<NoteSummary[] | null> => ({
+    accountId,
+    name: 'index',
+    parse: parseRebuildableList(isNoteSummary),
+  }),
+
+  note: (accountId: string, noteId: string): StoredRecord<StoredNote | null> => ({
+    accountId,
+    name: NOTE_NAME_PREFIX + noteId,
+    parse: parseOr(isStoredNote, null),
+  }),
+
+  /** Oldest first. They outlive the note's own record. */
+  declarations: (accountId: string, noteId: string): StoredRecord<Declaration[]> => ({
+    accountId,
+    name: `declarations/${noteId}`,
+    parse: json => filterValid(json, isDeclaration),
+  }),
+
+  listedContent: (accountId: string, mark: string): StoredRecord<NoteContent | null> => ({
+    accountId,
+    name: `listed/${mark}`,
+    parse: parseOr(isNoteContent, null),
+  }),
+
+  /** The MARKs that have a `listedContent` entry, most recently listed first. */
+  listedMarks: (accountId: string): StoredRecord<string[]> => ({
+    accountId,
+    name: 'listedMarks',
+    parse: json => filterValid(json, isString),
+  }),
+
+  batchWork: (accountId: string): StoredRecord<BatchWork> => ({
+    accountId,
+    name: 'batch',
+    parse: parseOr(isBatchWork, { collectedUrls: [] }),
+  }),
+};
