@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { radius, spacing } from '../theme/metrics';
+import type { Palette } from '../theme/palette';
+import { useThemedStyles } from '../theme/usePalette';
+import { ThemedText } from './ThemedText';
+import { Touchable } from './Touchable';
+
+interface PillTabsProps<Value> {
+  tabs: Array<{ value: Value; label: string; count?: string }>;
+  selectedValue: Value;
+  onSelect(value: NoInfer<Value>): void;
+}
+
+export function PillTabs<Value extends string>({
+  tabs,
+  selectedValue,
+  onSelect,
+}: PillTabsProps<Value>): ReactElement {
+  const styles = useThemedStyles(createStyles);
+  return (
+    <View role="tablist" style={styles.tabs}>
+      {tabs.map(({ value, label, count }) => {
+        const isSelected = value === selectedValue;
+        return (
+          <Touchable
+            key={value}
+            role="tab"
+            label={count === undefined ? label : `${label}, ${count}`}
+            aria-selected={isSelected}
+            onPress={() => onSelect(value)}
+            style={styles.target}
+          >
+            <View style={[styles.pill, isSelected && styles.selectedPill]}>
+              <ThemedText variant="label" color={isSelected ? 'onFill' : 'textSecondary'}>
+                {label}
+              </ThemedText>
+              {count !== undefined && (
+                <View style={styles.count}>
+                  <ThemedText variant="smallLabel" color="onPrimaryContainer" isCentered>
+                    {count}
+                  </ThemedText>
+                </View>
+              )}
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const createStyles = (palette: Palette) =>
+  StyleSheet.create({
+    tabs: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, marginVertical: -spacing.xs },
+    target: { flexGrow: 1, paddingVertical: spacing.xs },
+    pill: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: spacing.xs,
+      minHeight: 40,
+      paddingHorizontal: spacing.sm,
+      borderRadius: radius.pill,
+      backgroundColor: palette.surface,
+    },
+    selectedPill: { backgroundColor: palette.primary },
+    count: {
+      minWidth: 20,
+      paddingHorizontal: 5,
+      paddingVertical: 2,
+      borderRadius: radius.pill,
+      backgroundColor: palette.primaryContainer,
+    },
+  });

@@ -1,0 +1,84 @@
+import {
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
+import {
+  Keyboard,
+  ScrollView,
+  StyleSheet,
+  TextInput,
+  View,
+  type ScrollViewProps,
+} from 'react-native';
+import { CARD_GAP, spacing } from '../theme/metrics';
+
+/** Room for the message below a field. */
+const FIELD_MARGIN = 40;
+
+export interface ScrollContentHandle {
+  scrollToTop(): void;
+}
+
+interface ScrollContentProps extends Pick<
+  ScrollViewProps,
+  'refreshControl' | 'contentContainerStyle'
+> {
+  ref?: Ref<ScrollContentHandle>;
+  children: ReactNode;
+}
+
+/** The scrolling column of cards. It keeps the focused field above the keyboard. */
+export function ScrollContent({ ref, children, ...scrollProps }: ScrollContentProps): ReactElement {
+  const scrollRef = useRef<ScrollView>(null);
+  const contentRef = useRef<View>(null);
+  const viewport = useRef({ top: 0, height: 0 });
+
+  useImperativeHandle(ref, () => ({ scrollToTop: () => scrollRef.current?.scrollTo({ y: 0 }) }));
+
+  function revealFocusedField(): void {
+    if (!Keyboard.isVisible() || !contentRef.current) {
+      return;
+    }
+    TextInput.State.currentlyFocusedInput()?.measureLayout(
+      contentRef.current,
+      (_x, y, _width, height) => {
+        const minimumTop = y + height + FIELD_MARGIN - viewport.current.height;
+        if (viewport.current.top < minimumTop) {
+          scrollRef.current?.scrollTo({ y: minimumTop });
+        }
+      },
+    );
+  }
+
+  // The viewport shrinks before this event on iOS, and after it on Android.
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', revealFocusedField);
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <ScrollView
+      {...scrollProps}
+      ref={scrollRef}
+      keyboardShouldPersistTaps="handled"
+      scrollEventThrottle={100}
+      onScroll={event => (viewport.current.top = event.nativeEvent.contentOffset.y)}
+      onLayout={event => {
+        viewport.current.height = event.nativeEvent.layout.height;
+        revealFocusedField();
+      }}
+    >
+      <View ref={contentRef} collapsable={false} style={contentStyles.column}>
+        {children}
+      </View>
+    </ScrollView>
+  );
+}
+
+export const contentStyles = StyleSheet.create({
+  column: { gap: CARD_GAP, padding: spacing.md },
+});

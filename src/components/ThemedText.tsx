@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, type TextProps } from 'react-native';
+import { MAX_FONT_SCALE, typography, type TextVariant } from '../theme/metrics';
+import type { ColorName, Tone } from '../theme/palette';
+import { usePalette } from '../theme/usePalette';
+
+interface ThemedTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  /** Replaces `color`. */
+  tone?: Tone;
+  isCentered?: boolean;
+  /** Gives digits one width, for identifiers and counts. */
+  isNumeric?: boolean;
+}
+
+export function ThemedText({
+  variant = 'body',
+  color = 'textPrimary',
+  tone,
+  isCentered,
+  isNumeric,
+  style,
+  ...textProps
+}: ThemedTextProps): ReactElement {
+  const palette = usePalette();
+  return (
+    <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      {...textProps}
+      style={[
+        variantStyles[variant],
+        styles.text,
+        isCentered && styles.centered,
+        isNumeric && styles.numeric,
+        { color: tone ? palette.tones[tone].text : palette[color] },
+        style,
+      ]}
+    />
+  );
+}
+
+const variantStyles = StyleSheet.create(typography);
+
+const styles = StyleSheet.create({
+  text: { flexShrink: 1 },
+  centered: { textAlign: 'center' },
+  numeric: { fontVariant: ['tabular-nums'] },
+});

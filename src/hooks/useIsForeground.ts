@@ -1,0 +1,14 @@
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+
+/** False in the background, and on iOS also under a system dialog or the app switcher. */
+export function useIsForeground(): boolean {
+  const [isForeground, setIsForeground] = useState(AppState.currentState !== 'background');
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', state =>
+      setIsForeground(state === 'active'),
+    );
+    return () => subscription.remove();
+  }, []);
+  return isForeground;
+}

@@ -1,0 +1,19 @@
+import { accounts } from './accounts';
+import { common } from './common';
+import { declaration } from './declaration';
+import { failures } from './failures';
+import { note } from './note';
+import { scan } from './scan';
+import { settings } from './settings';
+import { terms } from './terms';
+
+export const en = {
+  ...common,
+  ...terms,
+  ...failures,
+  ...accounts,
+  ...scan,
+  ...note,
+  ...declaration,
+  ...settings,
+};

@@ -1,0 +1,131 @@
+export const note = {
+  note: {
+    title: 'Delivery note',
+    share: 'Share',
+    shareFailed: 'The share sheet did not open.',
+    statusLine: 'Status: {{status}}',
+    aadeStatus: 'AADE reports: {{text}}',
+    asOf: 'Saved copy, as of {{time}}',
+    issueDate: 'Issued on',
+    packages: 'Packages',
+    noVat: 'No VAT number',
+    recorded: '{{event}}. Recorded at {{time}}',
+    scanNext: 'Scan next',
+    needsScan: 'Opened by MARK. To declare a movement, AADE needs the note’s QR code.',
+    scanCode: 'Scan the QR code',
+    nonObligated:
+      'This recipient does not confirm receipt. The carrier’s delivery completes the note.',
+    role: {
+      title: 'Your role on this note',
+      issuer: 'As issuer',
+      carrier: 'As carrier',
+      recipient: 'As recipient',
+    },
+    roleCaption: {
+      issuer: 'We send the goods',
+      carrier: 'We carry the goods',
+      recipient: 'We receive the goods',
+      collecting: 'We are collecting the goods',
+    },
+    goods: {
+      title: 'Goods',
+      lineCount_one: '{{count}} line',
+      lineCount_other: '{{count}} lines',
+      unnamedLine: 'Line {{number}}',
+      showAll: 'Show all {{total}} lines',
+      partiesOnly: 'AADE shows the goods only to the issuer and the recipient.',
+      notAvailable:
+        'AADE shows the goods only to the issuer and the recipient, and a new note takes a few minutes to appear.',
+      notLoaded: 'The goods are not saved on this phone. They load when AADE can be reached.',
+      rateLimited:
+        'AADE limits how often goods can be read. They load at {{time}}. You can declare without them.',
+      fromProvider: 'Show goods from {{provider}}',
+      providerSource: 'Parties and goods come from {{provider}}, not from AADE.',
+      providerFailed: '{{provider}} did not return the goods of this note.',
+    },
+    history: {
+      title: 'History',
+      empty: 'AADE has recorded no movement.',
+      showAll: 'Show all {{total}} events',
+      localReason: '{{reason}} (kept on this phone)',
+    },
+    unread: {
+      title: 'Not read yet',
+      message:
+        'The code is saved in your recent notes. Eftase keeps trying while this screen is open.',
+    },
+    unreadable: 'This note could not be opened',
+    driver: {
+      title: 'Are you the driver?',
+      message: 'AADE shows a note to a carrier only after it has taken the goods.',
+      take: 'Take these goods',
+    },
+  },
+  movementDetail: {
+    title: 'Movement',
+    missing: 'This event is no longer in AADE’s history.',
+    plate: 'Plate',
+    trailer: 'Trailer',
+    record: 'AADE record',
+    declaredBy: 'Declared by',
+    declaringVat: 'Declaring VAT',
+    eventMark: 'Event MARK',
+    localTitle: 'Kept on this phone',
+    localHint: 'AADE has no field for these details, so other phones do not see them.',
+  },
+  noteList: {
+    title: 'Notes',
+    segment: {
+      scanned: 'Scanned',
+      incoming: 'Incoming',
+      outgoing: 'Outgoing',
+    },
+    search: 'Search notes',
+    searchPlaceholder: 'Name, MARK, number, VAT or plate',
+    clearSearch: 'Clear search',
+    openOnly: 'Open only',
+    today: 'Today',
+    lastWeek: '7 days',
+    updated: 'Updated at {{time}}',
+    nextRefresh: 'next refresh possible at {{time}}',
+    loadMore: 'Load more notes',
+    hiddenStep: 'Status hidden from this account',
+    unreadStep: 'Open it to read its status',
+    unconfirmedStep: 'Open it to check your declaration',
+    remove: {
+      options: 'Options for {{name}}',
+      choice: 'Remove from Scanned',
+      caption: 'Nothing changes at AADE',
+      title: 'Remove this note?',
+      localDetails:
+        'It holds details kept only on this phone. You will see them again only if you open the note again by its code or MARK.',
+      unconfirmed:
+        'AADE has not confirmed your last declaration on it. Open the note to check first.',
+      confirm: 'Remove note',
+      done: 'Note removed',
+    },
+    empty: {
+      scanned: {
+        title: 'No scanned notes',
+        message: 'Every note that you scan stays here, offline too.',
+      },
+      incoming: {
+        title: 'No incoming notes',
+        message: 'AADE lists none for this period. A new note takes a few minutes to appear.',
+      },
+      outgoing: {
+        title: 'No outgoing notes',
+        message:
+          'This company issued none in this period. A new note takes a few minutes to appear.',
+      },
+      filtered: {
+        title: 'No matching notes',
+        message: 'Try another word, or show all notes.',
+      },
+      showAll: 'Show all notes',
+      scan: 'Scan a note',
+      lastWeek: 'Show the last 7 days',
+    },
+    failed: 'The list could not be loaded',
+  },
+};
