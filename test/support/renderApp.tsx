@@ -7,16 +7,28 @@ import { createAppProcess } from '../../dev/services/createAppProcess';
 import { createMemoryServices } from '../../dev/services/createMemoryServices';
 import { createAppCore } from '../../src/services/AppCore';
 
+// The library's own mock of RectButton accepts only one child, and drops its role.
+jest.mock('react-native-gesture-handler', () => ({
+  ...jest.requireActual('react-native-gesture-handler'),
+  RectButton: require('react-native').Pressable,
+}));
+
 const INSETS = { top: 47, right: 0, bottom: 34, left: 0 };
 const FRAME = { x: 0, y: 0, width: 390, height: 844 };
 
 // Importing this module puts the test file on a fake clock: 09:00 in Athens.
 beforeEach(() => {
   jest.useFakeTimers({ now: new Date('2027-01-11T07:00:00Z') });
+  jest.clearAllMocks();
+  jest.spyOn(console, 'error');
+  jest.spyOn(console, 'warn');
 });
 
+// The crash boundary catches a render error, so only the console shows that there was one.
 afterEach(() => {
   jest.clearAllTimers();
+  expect(console.error).not.toHaveBeenCalled();
+  expect(console.warn).not.toHaveBeenCalled();
 });
 
 /** Runs the timers of the next `durationMs`, and the promises and renders that follow from them. */

@@ -1,15 +1,24 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 import { DECLARE_LOCK_MS } from '../../src/components/DeclareButton';
 import { GREEN_OVERLAY_MS } from '../../src/screens/Scan/useCodeReader';
 import { advanceTime } from './renderApp';
 
-/** Taps the control with the accessible `name`, then waits until the next screen takes taps. */
-export async function tap(name, role = 'button') {
-  const control = screen.getByRole(role, { name });
+async function pressControl(control) {
   expect(control).toBeEnabled();
   fireEvent.press(control);
   await advanceTime();
   await advanceTime(DECLARE_LOCK_MS);
+}
+
+/** Taps the control with the accessible `name`, then waits until the next screen takes taps. */
+export function tap(name, role = 'button') {
+  return pressControl(screen.getByRole(role, { name }));
+}
+
+/** Like `tap`, within the open dialog or sheet. */
+export function tapInOverlay(name, role = 'button') {
+  return pressControl(within(screen.UNSAFE_getByType(Modal)).getByRole(role, { name }));
 }
 
 /** Replaces the text of the field with `label`, and leaves the field. */
