@@ -2,9 +2,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Account } from '../domain/account';
-import { MAX_BAR_FONT_SCALE, spacing } from '../theme/metrics';
+import { FONT_SCALE_LIMITS, spacing } from '../theme/metrics';
 import type { Palette } from '../theme/palette';
 import { useThemedStyles } from '../theme/usePalette';
+import { FontScaleLimit } from './FontScaleLimit';
 import { ThemedText } from './ThemedText';
 
 interface ActionBarProps {
@@ -24,20 +25,22 @@ export function ActionBar({ declaringAccount, secondary, children }: ActionBarPr
         <ThemedText
           variant="caption"
           color="textSecondary"
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          maxFontSizeMultiplier={FONT_SCALE_LIMITS.fixedBar}
           isCentered
         >
           {t('common.declaringAs')}{' '}
-          <ThemedText variant="label" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+          <ThemedText variant="label" maxFontSizeMultiplier={FONT_SCALE_LIMITS.fixedBar}>
             {declaringAccount.label}
           </ThemedText>
           {` · ${declaringAccount.vat}`}
         </ThemedText>
       )}
-      <View style={styles.buttons}>
-        {Boolean(secondary) && <View style={styles.secondary}>{secondary}</View>}
-        <View style={styles.main}>{children}</View>
-      </View>
+      <FontScaleLimit value={FONT_SCALE_LIMITS.actionBar}>
+        <View style={styles.buttons}>
+          {Boolean(secondary) && <View style={styles.secondary}>{secondary}</View>}
+          <View style={styles.main}>{children}</View>
+        </View>
+      </FontScaleLimit>
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { normalizeInput, type ParseResult } from '../domain/input/parseResult';
@@ -20,16 +20,22 @@ export function FormTextField<Values extends FieldValues>({
 }: FormTextFieldProps<Values>): ReactElement {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name });
+  // A blur can arrive before the last change has been rendered.
+  const latestText = useRef<string>(field.value);
+  latestText.current = field.value;
   return (
     <TextField
       {...fieldProps}
       ref={field.ref}
       value={field.value}
       error={describeInputError(t, fieldState.error)}
-      onChangeText={field.onChange}
+      onChangeText={text => {
+        latestText.current = text;
+        field.onChange(text);
+      }}
       onBlur={() => {
         if (parse) {
-          field.onChange(normalizeInput(field.value, parse));
+          field.onChange(normalizeInput(latestText.current, parse));
         }
         field.onBlur();
       }}

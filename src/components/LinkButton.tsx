@@ -30,7 +30,7 @@ export function LinkButton({
       onPress={onPress}
       disabled={isBusy}
       aria-busy={isBusy}
-      style={styles.link}
+      style={[styles.link, icon && styles.withIcon]}
     >
       {isBusy ? (
         <ActivityIndicator aria-hidden color={palette.onPrimaryContainer} />
@@ -49,8 +49,9 @@ const styles = StyleSheet.create({
   link: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'flex-start',
+    justifyContent: 'flex-end',
     gap: 6,
     marginVertical: -spacing.sm,
   },
+  withIcon: { justifyContent: 'flex-start' },
 });

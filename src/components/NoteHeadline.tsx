@@ -5,7 +5,7 @@ import { ThemedText } from './ThemedText';
 
 interface NoteHeadlineProps {
   title: string;
-  caption: string;
+  caption?: string;
   /** For a row that must keep its height. */
   isSingleLine?: boolean;
   /** The badge. It moves below the text when the two do not fit. */
@@ -25,7 +25,7 @@ export function NoteHeadline({
         <ThemedText variant="strong" numberOfLines={isSingleLine ? 1 : 2}>
           {title}
         </ThemedText>
-        {caption !== '' && (
+        {caption !== undefined && (
           <ThemedText
             variant="caption"
             color="textTertiary"

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { radius, spacing } from '../theme/metrics';
 import type { Palette } from '../theme/palette';
 import { useThemedStyles } from '../theme/usePalette';
@@ -19,7 +19,14 @@ export function PillTabs<Value extends string>({
 }: PillTabsProps<Value>): ReactElement {
   const styles = useThemedStyles(createStyles);
   return (
-    <View role="tablist" style={styles.tabs}>
+    <ScrollView
+      horizontal
+      role="tablist"
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+      contentContainerStyle={styles.tabs}
+    >
       {tabs.map(({ value, label, count }) => {
         const isSelected = value === selectedValue;
         return (
@@ -46,13 +53,15 @@ export function PillTabs<Value extends string>({
           </Touchable>
         );
       })}
-    </View>
+    </ScrollView>
   );
 }
 
 const createStyles = (palette: Palette) =>
   StyleSheet.create({
-    tabs: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, marginVertical: -spacing.xs },
+    // It reaches the screen's edges, where a tab that does not fit shows that there is more.
+    scroller: { marginHorizontal: -spacing.md, marginVertical: -spacing.xs },
+    tabs: { flexGrow: 1, gap: 6, paddingHorizontal: spacing.md },
     target: { flexGrow: 1, paddingVertical: spacing.xs },
     pill: {
       flexDirection: 'row',

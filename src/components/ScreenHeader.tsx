@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, spacing } from '../theme/metrics';
+import { FONT_SCALE_LIMITS, MIN_TOUCH_SIZE, spacing } from '../theme/metrics';
 import type { Palette } from '../theme/palette';
 import { useThemedStyles } from '../theme/usePalette';
 import { IconButton, type IconButtonProps } from './IconButton';
@@ -24,6 +24,7 @@ export function ScreenHeader({
   const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
   const { top } = useSafeAreaInsets();
+  const isNarrow = useWindowDimensions().width < 360;
   // Equal side slots keep the title centred. The left one gives way to a long title.
   const slotWidth = Math.max(actions.length, 1) * MIN_TOUCH_SIZE;
   return (
@@ -36,11 +37,12 @@ export function ScreenHeader({
       <View style={styles.titles}>
         <ThemedText
           role="heading"
-          variant="title"
+          variant={isNarrow ? 'heading' : 'title'}
           color="onFill"
           numberOfLines={1}
           adjustsFontSizeToFit
-          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          ellipsizeMode="middle"
+          maxFontSizeMultiplier={FONT_SCALE_LIMITS.fixedBar}
           isCentered
         >
           {title}
@@ -50,7 +52,7 @@ export function ScreenHeader({
             variant="small"
             color="onHeaderSecondary"
             numberOfLines={1}
-            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            maxFontSizeMultiplier={FONT_SCALE_LIMITS.fixedBar}
             isCentered
           >
             {caption}

@@ -2,8 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTabBarClearance } from '../hooks/useTabBarClearance';
 import type { Palette } from '../theme/palette';
 import { useThemedStyles } from '../theme/usePalette';
+import { BottomClearance } from './BottomClearance';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
 interface ScreenLayoutProps extends Omit<ScreenHeaderProps, 'onBack'> {
@@ -23,14 +25,15 @@ export function ScreenLayout({
   const navigation = useNavigation();
   const styles = useThemedStyles(createStyles);
   const { bottom } = useSafeAreaInsets();
+  const tabBarClearance = useTabBarClearance();
+  const edgeClearance = isTab ? tabBarClearance : bottom;
   return (
     // Edge-to-edge Android does not resize the window for the keyboard, so both platforms pad.
     // The keyboard covers the bottom inset, which the offset gives back.
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.screen}>
       <ScreenHeader {...header} onBack={isTab ? undefined : navigation.goBack} />
-      {children}
-      {footer}
-      {!isTab && <View style={[{ height: bottom }, Boolean(footer) && styles.footerInset]} />}
+      <BottomClearance value={footer ? 0 : edgeClearance}>{children}</BottomClearance>
+      {Boolean(footer) && <View style={[styles.footer, { paddingBottom: bottom }]}>{footer}</View>}
     </KeyboardAvoidingView>
   );
 }
@@ -38,5 +41,5 @@ export function ScreenLayout({
 const createStyles = (palette: Palette) =>
   StyleSheet.create({
     screen: { flex: 1, backgroundColor: palette.background },
-    footerInset: { backgroundColor: palette.surface },
+    footer: { backgroundColor: palette.surface },
   });

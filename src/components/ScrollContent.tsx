@@ -1,4 +1,5 @@
 import {
+  useContext,
   useEffect,
   useImperativeHandle,
   useRef,
@@ -15,6 +16,7 @@ import {
   type ScrollViewProps,
 } from 'react-native';
 import { CARD_GAP, spacing } from '../theme/metrics';
+import { BottomClearance } from './BottomClearance';
 
 /** Room for the message below a field. */
 const FIELD_MARGIN = 40;
@@ -33,6 +35,7 @@ interface ScrollContentProps extends Pick<
 
 /** The scrolling column of cards. It keeps the focused field above the keyboard. */
 export function ScrollContent({ ref, children, ...scrollProps }: ScrollContentProps): ReactElement {
+  const marginBottom = useContext(BottomClearance);
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const viewport = useRef({ top: 0, height: 0 });
@@ -72,13 +75,13 @@ export function ScrollContent({ ref, children, ...scrollProps }: ScrollContentPr
         revealFocusedField();
       }}
     >
-      <View ref={contentRef} collapsable={false} style={contentStyles.column}>
+      <View ref={contentRef} collapsable={false} style={[styles.column, { marginBottom }]}>
         {children}
       </View>
     </ScrollView>
   );
 }
 
-export const contentStyles = StyleSheet.create({
+const styles = StyleSheet.create({
   column: { gap: CARD_GAP, padding: spacing.md },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { fonts, MAX_FONT_SCALE, MIN_TOUCH_SIZE, radius, spacing } from '../theme/metrics';
+import { fonts, FONT_SCALE_LIMITS, MIN_TOUCH_SIZE, radius, spacing } from '../theme/metrics';
 import type { Palette } from '../theme/palette';
 import { useThemedStyles } from '../theme/usePalette';
 import { FieldMessage } from './FieldFrame';
@@ -60,7 +60,7 @@ export function StepperRow(props: StepperRowProps): ReactElement {
             keyboardType={keyboardType}
             returnKeyType="done"
             selectTextOnFocus
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            maxFontSizeMultiplier={FONT_SCALE_LIMITS.content}
             style={[styles.input, error !== undefined && styles.invalid]}
           />
           <IconButton

@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
-import { MAX_FONT_SCALE, MIN_TOUCH_SIZE, spacing, typography } from '../theme/metrics';
+import { FONT_SCALE_LIMITS, MIN_TOUCH_SIZE, spacing, typography } from '../theme/metrics';
 import type { Palette } from '../theme/palette';
 import { usePalette, useThemedStyles } from '../theme/usePalette';
 import { FieldFrame, type FieldMessages } from './FieldFrame';
@@ -53,7 +53,7 @@ export function TextField({
         {...inputProps}
         aria-label={label}
         accessibilityHint={error ?? warning ?? hint}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={FONT_SCALE_LIMITS.content}
         placeholderTextColor={palette.textTertiary}
         onFocus={() => setIsFocused(true)}
         onBlur={event => {

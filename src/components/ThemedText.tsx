@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { MAX_FONT_SCALE, typography, type TextVariant } from '../theme/metrics';
+import { FONT_SCALE_LIMITS, typography, type TextVariant } from '../theme/metrics';
 import type { ColorName, Tone } from '../theme/palette';
 import { usePalette } from '../theme/usePalette';
+import { FontScaleLimit } from './FontScaleLimit';
 
 interface ThemedTextProps extends TextProps {
   variant?: TextVariant;
@@ -24,9 +25,14 @@ export function ThemedText({
   ...textProps
 }: ThemedTextProps): ReactElement {
   const palette = usePalette();
+  const isHeadline = typography[variant].fontSize > typography.heading.fontSize;
+  const scaleLimit = Math.min(
+    useContext(FontScaleLimit),
+    FONT_SCALE_LIMITS[isHeadline ? 'headline' : 'content'],
+  );
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={scaleLimit}
       {...textProps}
       style={[
         variantStyles[variant],

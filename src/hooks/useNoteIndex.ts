@@ -6,9 +6,15 @@ import type { NoteSummary } from '../domain/noteSummary';
 import { records } from '../services/storage/records';
 
 /** The account's scanned notes, most recent first. `index` is undefined until it has been read. */
-export function useNoteIndex(account: Account): { index?: NoteSummary[]; hasFailed: boolean } {
+export function useNoteIndex(
+  account: Account,
+  isSubscribed = true,
+): { index?: NoteSummary[]; hasFailed: boolean } {
   const { store, notes } = useAppCore();
-  const { data, isError } = useQuery(store.getQuery(records.noteIndex(account.id)));
+  const { data, isError } = useQuery({
+    ...store.getQuery(records.noteIndex(account.id)),
+    subscribed: isSubscribed,
+  });
   const isCorrupt = data === null;
 
   useEffect(() => {

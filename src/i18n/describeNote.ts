@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 import type { DeclarationRequest } from '../domain/declarationRequest';
+import { findDeclaredCount, getDeclaredPackages } from '../domain/history';
 import type { Movement, Outcome, Package } from '../domain/movement';
 import type { Unit } from '../domain/note';
 import { getOtherParty } from '../domain/noteSummary';
@@ -33,12 +34,21 @@ export function describePackageKind(t: TFunction, { kind, title }: Omit<Package,
   return title || t(`packageKind.${kind}`);
 }
 
-export function describePackages(t: TFunction, packages: Package[]): string {
-  return packages
-    .map(({ kind, count, title }) =>
-      title ? `${count} × ${title}` : t(`packageCount.${kind}`, { count }),
-    )
-    .join(', ');
+/** With `declaredPackages`, a kind that was declared reads `1 of 2 pallets`. */
+export function describePackages(
+  t: TFunction,
+  packages: Package[],
+  declaredPackages: Package[] = [],
+): string {
+  function describePackage({ kind, count, title }: Package): string {
+    const declaredCount = findDeclaredCount(declaredPackages, { kind, title });
+    const totalCount = declaredCount ?? count;
+    const total = title
+      ? `${totalCount} × ${title}`
+      : t(`packageCount.${kind}`, { count: totalCount });
+    return declaredCount === undefined ? total : t('declaration.partOf', { part: count, total });
+  }
+  return packages.map(describePackage).join(', ');
 }
 
 function describeEvent(
@@ -68,13 +78,15 @@ export function describeRequest(t: TFunction, request: DeclarationRequest): stri
 }
 
 /** One line: the reason when there is one, else the vehicle and packages. */
-export function summarizeMovement(t: TFunction, movement: Movement): string {
+export function summarizeMovement(t: TFunction, note: StoredNote, movement: Movement): string {
   const { reason } = movement;
+  const declaredPackages =
+    movement.outcome === 'partial' ? getDeclaredPackages(note, movement) : [];
   return reason
     ? t('format.quoted', { text: reason })
     : joinParts([
         movement.vehiclePlate,
-        describePackages(t, movement.packages),
+        describePackages(t, movement.packages, declaredPackages),
         movement.isRecipientAbsent && t('declaration.recipientAbsent'),
       ]);
 }

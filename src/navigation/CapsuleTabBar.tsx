@@ -6,7 +6,7 @@ import { Icon } from '../components/Icon';
 import { ThemedText } from '../components/ThemedText';
 import { Touchable } from '../components/Touchable';
 import { useTabBarClearance } from '../hooks/useTabBarClearance';
-import { MAX_BAR_FONT_SCALE, radius, shadows, spacing, TAB_BAR_HEIGHT } from '../theme/metrics';
+import { FONT_SCALE_LIMITS, radius, shadows, TAB_BAR_HEIGHT } from '../theme/metrics';
 import type { Palette } from '../theme/palette';
 import { useThemedStyles } from '../theme/usePalette';
 import type { TabRoutes } from './routes';
@@ -41,7 +41,8 @@ export function CapsuleTabBar({ state, navigation }: BottomTabBarProps): ReactEl
               variant="action"
               color={color}
               numberOfLines={1}
-              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={FONT_SCALE_LIMITS.fixedBar}
             >
               {t(`tabs.${name}`)}
             </ThemedText>
@@ -58,7 +59,7 @@ const createStyles = (palette: Palette) =>
       position: 'absolute',
       alignSelf: 'center',
       flexDirection: 'row',
-      maxWidth: '96%',
+      maxWidth: '98%',
       height: TAB_BAR_HEIGHT,
       padding: 5,
       borderRadius: radius.pill,
@@ -71,9 +72,9 @@ const createStyles = (palette: Palette) =>
       flexDirection: 'row',
       alignItems: 'center',
       flexShrink: 1,
-      gap: spacing.sm,
+      gap: 6,
       minWidth: 128,
-      paddingHorizontal: spacing.md,
+      paddingHorizontal: 10,
       borderRadius: radius.pill,
     },
     selectedTab: { backgroundColor: palette.primaryContainer },

@@ -7,9 +7,17 @@ export const CARD_PADDING = 14;
 export const CARD_GAP = 10;
 export const MIN_TOUCH_SIZE = 48;
 export const TAB_BAR_HEIGHT = 60;
-export const MAX_FONT_SCALE = 2;
-/** For text in bars of a fixed height. The same text also appears at full size on the screen. */
-export const MAX_BAR_FONT_SCALE = 1.3;
+
+/** Limits on the system's text size. */
+export const FONT_SCALE_LIMITS = {
+  content: 2,
+  /** Large to begin with, so one long Greek word still fits a line. */
+  headline: 1.6,
+  /** Bars that grow with their text, at the cost of the content's room. */
+  actionBar: 1.5,
+  /** Bars of a fixed height or width. */
+  fixedBar: 1.2,
+} as const;
 
 export const shadows = {
   card: '0 2px 8px rgba(15, 25, 35, 0.06)',

@@ -104,7 +104,7 @@ textarea {
 
 .paper {
   position: absolute;
-  top: 45%;
+  top: 48.5%;
   left: 50%;
   display: grid;
   grid-template-rows: 1fr auto 1fr;

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, ScrollView, StyleSheet } from 'react-native';
-import { radius, spacing } from '../../theme/metrics';
+import { FONT_SCALE_LIMITS, radius, spacing } from '../../theme/metrics';
 import type { Palette } from '../../theme/palette';
 import { useThemedStyles } from '../../theme/usePalette';
 import { Button } from '../Button';
+import { FontScaleLimit } from '../FontScaleLimit';
 import { ThemedText } from '../ThemedText';
 import type { ConfirmRequest } from './useOverlays';
 
@@ -35,13 +36,15 @@ export function ConfirmDialog({
         <ThemedText color="textSecondary" isCentered style={styles.message}>
           {message}
         </ThemedText>
+      </ScrollView>
+      <FontScaleLimit value={FONT_SCALE_LIMITS.actionBar}>
         <Button label={confirmLabel} variant="destructive" onPress={() => onAnswer(true)} />
         <Button
           label={cancelLabel ?? t('common.cancel')}
           variant="neutral"
           onPress={() => onAnswer(false)}
         />
-      </ScrollView>
+      </FontScaleLimit>
     </Animated.View>
   );
 }
@@ -52,10 +55,14 @@ const createStyles = (palette: Palette) =>
       margin: 'auto',
       width: '88%',
       maxWidth: 340,
-      maxHeight: '85%',
+      maxHeight: '90%',
+      gap: spacing.sm,
+      padding: spacing.lg,
+      borderWidth: 1,
+      borderColor: palette.divider,
       borderRadius: radius.sheet,
       backgroundColor: palette.surface,
     },
-    content: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.xl },
+    content: { gap: spacing.sm, paddingTop: spacing.sm },
     message: { marginBottom: spacing.sm },
   });

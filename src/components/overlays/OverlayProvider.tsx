@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { Animated, Keyboard, Modal, Pressable, StyleSheet, View } from 'react-native';
 import type { Palette } from '../../theme/palette';
 import { useThemedStyles } from '../../theme/usePalette';
@@ -21,6 +21,8 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactEle
   const [overlay, setOverlay] = useState<Overlay>();
   const [isOpen, setIsOpen] = useState(false);
   const { progress, isMounted } = useOverlayTransition(isOpen);
+  const isOpenRef = useRef(isOpen);
+  isOpenRef.current = isOpen;
 
   const overlays = useMemo<Overlays>(() => {
     function openOverlay(nextOverlay: Overlay): void {
@@ -29,6 +31,7 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactEle
       setIsOpen(true);
     }
     return {
+      isOverlayOpen: () => isOpenRef.current,
       askConfirmation: request =>
         new Promise(resolve => openOverlay({ kind: 'dialog', request, resolve })),
       showSheet: (title, content) => openOverlay({ kind: 'sheet', title, content }),

@@ -9,7 +9,7 @@ import {
 import { AccessibilityInfo, Animated, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRequiredContext } from '../../context/useRequiredContext';
-import { radius, shadows, spacing } from '../../theme/metrics';
+import { FONT_SCALE_LIMITS, radius, shadows, spacing } from '../../theme/metrics';
 import { usePalette } from '../../theme/usePalette';
 import { Icon } from '../Icon';
 import { ThemedText } from '../ThemedText';
@@ -65,7 +65,12 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
           ]}
         >
           <Icon name={TOAST_KINDS[toast.kind].icon} size={22} color="onFill" />
-          <ThemedText variant="action" color="onFill" numberOfLines={5}>
+          <ThemedText
+            variant="action"
+            color="onFill"
+            numberOfLines={5}
+            maxFontSizeMultiplier={FONT_SCALE_LIMITS.actionBar}
+          >
             {toast.message}
           </ThemedText>
         </Animated.View>
@@ -82,7 +87,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
-    minHeight: 48,
+    minHeight: 56,
     padding: spacing.md,
     borderRadius: radius.control,
     boxShadow: shadows.floating,

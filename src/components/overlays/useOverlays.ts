@@ -28,6 +28,8 @@ export interface Overlays {
   askConfirmation(request: ConfirmRequest): Promise<boolean>;
   showChoices<Value extends string>(request: ChoicesRequest<Value>): void;
   showSheet(title: string, content: ReactNode): void;
+  /** For event handlers. It does not make the caller render again. */
+  isOverlayOpen(): boolean;
 }
 
 export const OverlaysContext = createContext<Overlays | undefined>(undefined);

@@ -29,7 +29,7 @@ export const declaration: typeof english = {
     submit: {
       full: 'Δήλωση πλήρους παράδοσης',
       partial: 'Δήλωση μερικής παράδοσης',
-      failed: 'Δήλωση αποτυχίας παράδοσης',
+      failed: 'Δήλωση αποτυχίας',
       transfer: 'Δήλωση μεταφόρτωσης',
     },
     goodsDelivered: 'Είδη που παραδόθηκαν',
@@ -121,6 +121,7 @@ export const declaration: typeof english = {
     },
     change: 'Αλλαγή',
     selectedCount: 'Επιλογή: {{selected}} από {{total}}',
+    noneEligible: 'Κανένα δελτίο δεν μπορεί να δηλωθεί',
     readingCount: 'Ανάγνωση {{done}} από {{total}}',
     selectAll: 'Επιλογή όλων',
     clear: 'Κανένα',

@@ -9,7 +9,7 @@ export const declaration = {
     transportType: 'Transport type',
     carrierVat: 'Carrier VAT',
     otherCarrier:
-      'AADE treats {{label}} as the carrier until that company scans the note and declares a transfer.',
+      'AADE treats {{label}} as the carrier until the other company scans the note and declares a transfer.',
     trailer: 'Trailer plate',
     addTrailer: 'Add trailer',
     packages: 'Packages',
@@ -117,6 +117,7 @@ export const declaration = {
     },
     change: 'Change',
     selectedCount: '{{selected}} of {{total}} selected',
+    noneEligible: 'No note is eligible',
     readingCount: 'Reading {{done}} of {{total}}',
     selectAll: 'Select all',
     clear: 'Clear',

@@ -9,7 +9,7 @@ import { ThemedText } from '../../components/ThemedText';
 import type { Account } from '../../domain/account';
 import {
   CARD_PADDING,
-  MAX_BAR_FONT_SCALE,
+  FONT_SCALE_LIMITS,
   MIN_TOUCH_SIZE,
   radius,
   spacing,
@@ -49,7 +49,11 @@ export function AccountRow({
         style={styles.deleteButton}
       >
         <Icon name="trash-can-outline" size={24} color="onFill" />
-        <ThemedText variant="smallLabel" color="onFill" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+        <ThemedText
+          variant="smallLabel"
+          color="onFill"
+          maxFontSizeMultiplier={FONT_SCALE_LIMITS.fixedBar}
+        >
           {t('accounts.delete')}
         </ThemedText>
       </RectButton>

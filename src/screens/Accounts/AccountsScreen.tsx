@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
-import { useRef } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Swipeable } from 'react-native-gesture-handler';
@@ -12,7 +11,6 @@ import { ScrollContent } from '../../components/ScrollContent';
 import { useAppCore } from '../../context/useAppCore';
 import { useAccountRemoval } from '../../hooks/useAccountRemoval';
 import { useAccounts } from '../../hooks/useAccounts';
-import { useTabBarClearance } from '../../hooks/useTabBarClearance';
 import { AccountRow } from './AccountRow';
 
 export function AccountsScreen(): ReactElement {
@@ -21,7 +19,6 @@ export function AccountsScreen(): ReactElement {
   const navigation = useNavigation();
   const accounts = useAccounts();
   const removeAccount = useAccountRemoval();
-  const paddingBottom = useTabBarClearance();
   const openRow = useRef<Swipeable | null>(null);
 
   function closeOtherRow(row: Swipeable | null): void {
@@ -44,7 +41,7 @@ export function AccountsScreen(): ReactElement {
         },
       ]}
     >
-      <ScrollContent contentContainerStyle={{ paddingBottom }}>
+      <ScrollContent>
         {accounts.length === 0 && (
           <EmptyStateView
             icon="domain"

@@ -5,6 +5,7 @@ import { Icon } from '../../components/Icon';
 import { NoteHeadline } from '../../components/NoteHeadline';
 import { NoteStatusBadge } from '../../components/NoteStatusBadge';
 import { Row, RowBody } from '../../components/Row';
+import { ThemedText } from '../../components/ThemedText';
 import { Touchable } from '../../components/Touchable';
 import type { BadgeKind } from '../../domain/noteSummary';
 import type { Appearance } from '../../theme/noteAppearance';
@@ -59,9 +60,12 @@ export const BatchRowView = memo(function RenderBatchRowView({
           )}
         </View>
         <RowBody>
-          <NoteHeadline title={title} caption={caption}>
-            {badge && <NoteStatusBadge kind={badge} />}
-          </NoteHeadline>
+          <NoteHeadline title={title}>{badge && <NoteStatusBadge kind={badge} />}</NoteHeadline>
+          {caption !== '' && (
+            <ThemedText variant="caption" color="textTertiary">
+              {caption}
+            </ThemedText>
+          )}
         </RowBody>
       </Row>
     </Touchable>

@@ -63,7 +63,10 @@ export function SelectionList({
           <ThemedText variant="heading">
             {readCount < rows.length
               ? t('batch.readingCount', { done: readCount, total: rows.length })
-              : t('batch.selectedCount', { selected: selectedCount, total: eligibleCount })}
+              : t(eligibleCount > 0 ? 'batch.selectedCount' : 'batch.noneEligible', {
+                  selected: selectedCount,
+                  total: eligibleCount,
+                })}
           </ThemedText>
           {eligibleCount > 0 && (
             <LinkButton

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Divider } from '../../components/DividedList';
 import { GoodsLineRow } from '../../components/GoodsLineRow';
 import { ScreenLayout } from '../../components/ScreenLayout';
@@ -19,6 +20,7 @@ export function GoodsScreen({ route }: ScreenProps<'Goods'>): ReactElement {
   const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
   const { note } = useStoredNote(useAccount(route.params.accountId), route.params.locator);
+  const marginBottom = useSafeAreaInsets().bottom + spacing.md;
   const lines = (note && getVisibleContent(note)?.lines) ?? [];
   return (
     <ScreenLayout
@@ -30,7 +32,7 @@ export function GoodsScreen({ route }: ScreenProps<'Goods'>): ReactElement {
         renderItem={({ item }) => <GoodsLineRow line={item} />}
         ItemSeparatorComponent={Divider}
         initialNumToRender={20}
-        contentContainerStyle={styles.card}
+        contentContainerStyle={[styles.card, { marginBottom }]}
       />
     </ScreenLayout>
   );

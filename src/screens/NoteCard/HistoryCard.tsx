@@ -10,6 +10,7 @@ import { ThemedText } from '../../components/ThemedText';
 import { Touchable } from '../../components/Touchable';
 import { findLocalDetails, type Declaration } from '../../domain/declaration';
 import type { Movement } from '../../domain/movement';
+import type { StoredNote } from '../../domain/storedNote';
 import { describeMovement, summarizeMovement } from '../../i18n/describeNote';
 import { formatEventTime, joinParts } from '../../i18n/formatters';
 import { spacing } from '../../theme/metrics';
@@ -20,14 +21,14 @@ import { useThemedStyles } from '../../theme/usePalette';
 const INITIAL_EVENT_COUNT = 5;
 
 interface HistoryCardProps {
-  movements: Movement[];
+  note: StoredNote;
   declarations: Declaration[];
   getCompanyName(vat: string): string | undefined;
   onOpen(movementId: string): void;
 }
 
 export function HistoryCard({
-  movements,
+  note,
   declarations,
   getCompanyName,
   onOpen,
@@ -35,6 +36,7 @@ export function HistoryCard({
   const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
   const [isExpanded, setIsExpanded] = useState(false);
+  const movements = note.state?.movements ?? [];
   const shownMovements = isExpanded ? movements : movements.slice(0, INITIAL_EVENT_COUNT);
 
   function renderMovement(movement: Movement, index: number): ReactElement {
@@ -43,7 +45,7 @@ export function HistoryCard({
     const title = describeMovement(t, movement);
     const summary = localReason
       ? t('note.history.localReason', { reason: t('format.quoted', { text: localReason }) })
-      : summarizeMovement(t, movement);
+      : summarizeMovement(t, note, movement);
     const origin = joinParts([
       formatEventTime(t, at),
       getCompanyName(actorVat) ?? t('common.vatValue', { vat: actorVat }),

@@ -146,7 +146,7 @@ export function NoteView({
           onShowAll={() => navigation.navigate('Goods', noteParams)}
         />
         <HistoryCard
-          movements={state.movements}
+          note={note}
           declarations={declarations}
           getCompanyName={getCompanyName}
           onOpen={movementId =>

@@ -48,7 +48,11 @@ export function StatusCard({ account, note, state, roleChoice }: StatusCardProps
       </SplitRow>
       <StatusTrack state={state} />
       <SplitRow>
-        <ThemedText variant="strong" tone={status === 'cancelled' ? 'red' : undefined}>
+        <ThemedText
+          variant="strong"
+          tone={status === 'cancelled' ? 'red' : undefined}
+          style={styles.nextStep}
+        >
           {t(`nextStep.${nextStep}`)}
         </ThemedText>
         {transport?.vehiclePlate && (
@@ -94,5 +98,6 @@ export function StatusCard({ account, note, state, roleChoice }: StatusCardProps
 
 const styles = StyleSheet.create({
   facts: { marginVertical: -spacing.xs },
-  sideFact: { flexShrink: 1 },
+  nextStep: { flexGrow: 1, flexBasis: '52%' },
+  sideFact: { flexShrink: 1, alignItems: 'flex-end' },
 });

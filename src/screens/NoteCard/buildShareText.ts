@@ -22,7 +22,7 @@ export function buildShareText(
     return `- ${joinParts([
       formatDateTime(t, movement.at, 'short'),
       describeMovement(t, movement),
-      summarizeMovement(t, movement),
+      summarizeMovement(t, note, movement),
       describeCompany(movement.actorVat),
       movement.eventMark && `${t('movementDetail.eventMark')} ${movement.eventMark}`,
     ])}`;

@@ -1,6 +1,7 @@
-import { useMemo, type ReactElement } from 'react';
+import { useContext, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
+import { BottomClearance } from '../../components/BottomClearance';
 import { EmptyStateView } from '../../components/EmptyStateView';
 import { isClosedStatus } from '../../domain/note';
 import type { NoteSummary } from '../../domain/noteSummary';
@@ -32,6 +33,7 @@ function getSummaryKey(summary: NoteSummary): string {
 export function SummaryList(props: SummaryListProps): ReactElement {
   const { summaries, controls, query, isOpenOnly, onClearFilter, emptyView, ...listProps } = props;
   const { t } = useTranslation();
+  const paddingBottom = useContext(BottomClearance) + spacing.md;
   const matchingSummaries = useMemo(() => {
     const matchesQuery = createSearchMatcher(query);
     return summaries.filter(
@@ -64,7 +66,7 @@ export function SummaryList(props: SummaryListProps): ReactElement {
       // Android would detach the search field in the header, and drop its focus.
       removeClippedSubviews={false}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, { paddingBottom }]}
     />
   );
 }

@@ -9,7 +9,7 @@ import { Touchable } from '../../components/Touchable';
 import { useAppCore } from '../../context/useAppCore';
 import type { Account } from '../../domain/account';
 import { useAccounts } from '../../hooks/useAccounts';
-import { MAX_BAR_FONT_SCALE, radius, spacing } from '../../theme/metrics';
+import { radius, spacing } from '../../theme/metrics';
 import type { Palette } from '../../theme/palette';
 import { useThemedStyles } from '../../theme/usePalette';
 
@@ -40,12 +40,7 @@ export function AccountChip({ account }: { account: Account }): ReactElement {
       style={useThemedStyles(createStyles).chip}
     >
       <Icon name="domain" size={18} color="onFill" />
-      <ThemedText
-        variant="strong"
-        color="onFill"
-        numberOfLines={1}
-        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-      >
+      <ThemedText variant="strong" color="onFill" numberOfLines={1}>
         {account.label}
       </ThemedText>
       <Icon name="chevron-down" color="onFill" />

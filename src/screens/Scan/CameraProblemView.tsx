@@ -6,8 +6,6 @@ import { Icon } from '../../components/Icon';
 import { ThemedText } from '../../components/ThemedText';
 import { useAppCore } from '../../context/useAppCore';
 import { spacing } from '../../theme/metrics';
-import type { Palette } from '../../theme/palette';
-import { useThemedStyles } from '../../theme/usePalette';
 import type { CameraProblem } from './useCamera';
 
 export function CameraProblemView({
@@ -19,7 +17,6 @@ export function CameraProblemView({
 }): ReactElement {
   const { t } = useTranslation();
   const { system } = useAppCore();
-  const styles = useThemedStyles(createStyles);
   return (
     <ScrollView style={styles.view} contentContainerStyle={styles.content}>
       <Icon name="camera-off-outline" size={44} color="onHeaderSecondary" />
@@ -44,15 +41,14 @@ export function CameraProblemView({
   );
 }
 
-const createStyles = (palette: Palette) =>
-  StyleSheet.create({
-    view: { flex: 1, backgroundColor: palette.scannerBackground },
-    content: {
-      flexGrow: 1,
-      alignItems: 'center',
-      justifyContent: 'center',
-      gap: spacing.sm,
-      paddingHorizontal: spacing.xl,
-    },
-    message: { marginBottom: spacing.xs },
-  });
+const styles = StyleSheet.create({
+  view: { flex: 1 },
+  content: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xl,
+  },
+  message: { marginBottom: spacing.xs },
+});

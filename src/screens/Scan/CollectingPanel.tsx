@@ -72,6 +72,6 @@ export function CollectingPanel({
 
 const styles = StyleSheet.create({
   panel: { paddingVertical: spacing.xs },
-  clear: { flexGrow: 1, flexShrink: 1 },
+  clear: { flexGrow: 1 },
   continue: { flexGrow: 3, flexShrink: 1 },
 });

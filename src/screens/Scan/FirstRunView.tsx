@@ -11,7 +11,6 @@ import { ListRow } from '../../components/ListRow';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { ScrollContent } from '../../components/ScrollContent';
 import { ThemedText } from '../../components/ThemedText';
-import { useTabBarClearance } from '../../hooks/useTabBarClearance';
 import { spacing } from '../../theme/metrics';
 
 const FEATURES = [
@@ -23,10 +22,9 @@ const FEATURES = [
 export function FirstRunView(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const paddingBottom = useTabBarClearance();
   return (
     <ScreenLayout isTab title={t('common.appName')} caption={t('common.tagline')}>
-      <ScrollContent contentContainerStyle={[styles.content, { paddingBottom }]}>
+      <ScrollContent contentContainerStyle={styles.content}>
         <BrandMark />
         <View style={styles.introduction}>
           <ThemedText role="heading" variant="display" isCentered>

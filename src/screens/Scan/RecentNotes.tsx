@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { DividedList } from '../../components/DividedList';
@@ -17,29 +17,33 @@ import { useNow } from '../../hooks/useNow';
 import { useOpenNote } from '../../hooks/useOpenNote';
 import { describeSummary } from '../../i18n/describeSummary';
 import { formatAge, joinParts } from '../../i18n/formatters';
-import { spacing } from '../../theme/metrics';
+import { FONT_SCALE_LIMITS, spacing } from '../../theme/metrics';
 import { OpenBatchRow } from './OpenBatchRow';
 
 /** As many rows as leave the camera its room, at the phone's height and text size. */
 function getRowCount(height: number, fontScale: number): number {
-  const heightInText = height / fontScale;
+  const heightInText = height / Math.min(fontScale, FONT_SCALE_LIMITS.fixedBar);
   if (heightInText < 520) {
     return 0;
   }
   return heightInText < 720 ? 1 : 2;
 }
 
-export function RecentNotes({
-  account,
-  hasOpenBatch,
-}: {
+interface RecentNotesProps {
   account: Account;
   hasOpenBatch: boolean;
-}): ReactElement {
+  /** Keeps the rows as they are, so that a note being read does not flash as "Not read yet". */
+  isFrozen: boolean;
+}
+
+export function RecentNotes({ account, hasOpenBatch, isFrozen }: RecentNotesProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openNote = useOpenNote(account);
-  const { index, hasFailed } = useNoteIndex(account);
+  const { index: currentIndex, hasFailed } = useNoteIndex(account, !isFrozen);
+  const shownIndex = useRef(currentIndex);
+  shownIndex.current = isFrozen ? shownIndex.current : currentIndex;
+  const index = shownIndex.current;
   const now = useNow(60_000, Infinity);
   const { height, fontScale } = useWindowDimensions();
   const rowCount = getRowCount(height, fontScale) - (hasOpenBatch ? 1 : 0);

@@ -15,6 +15,7 @@ export function ScanLine({ travel }: { travel: number }): ReactElement {
 
   useEffect(() => {
     if (prefersReducedMotion) {
+      phase.setValue(0);
       return () => undefined;
     }
     const sweep = Animated.loop(

@@ -3,13 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { ThemedText } from '../../components/ThemedText';
-import { MAX_BAR_FONT_SCALE, radius, spacing } from '../../theme/metrics';
+import { radius, spacing } from '../../theme/metrics';
 import type { Palette } from '../../theme/palette';
 import { usePalette, useThemedStyles } from '../../theme/usePalette';
 import { ScanLine } from './ScanLine';
 import type { ScanFeedback } from './useCodeReader';
 
 const MAX_WINDOW_SIZE = 240;
+const MIN_WINDOW_SIZE = 100;
 const CAPTION_HEIGHT = 44;
 /** Past the edge of any phone screen. */
 const SURROUND_SIZE = 1000;
@@ -34,7 +35,10 @@ export function Viewfinder({
       style={styles.area}
       // A hidden screen can report a height of 0.
       onLayout={({ nativeEvent: { layout } }) =>
-        layout.height > 0 && setSize(Math.min(MAX_WINDOW_SIZE, layout.height - CAPTION_HEIGHT))
+        layout.height > 0 &&
+        setSize(
+          Math.max(MIN_WINDOW_SIZE, Math.min(MAX_WINDOW_SIZE, layout.height - CAPTION_HEIGHT)),
+        )
       }
     >
       <View style={[styles.window, { width: size, height: size }]}>
@@ -60,13 +64,7 @@ export function Viewfinder({
           </View>
         )}
       </View>
-      <ThemedText
-        variant="strong"
-        color="onFill"
-        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-        isCentered
-        style={styles.caption}
-      >
+      <ThemedText variant="strong" color="onFill" isCentered style={styles.caption}>
         {t(`scan.feedback.${feedback}`)}
       </ThemedText>
     </View>

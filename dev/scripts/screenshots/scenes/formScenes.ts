@@ -11,6 +11,7 @@ export const FORM_SCENES: Scene[] = [
       await phone.tap(t('declaration.transportType'));
       await capture('form-transport-type');
       await phone.tap(t('common.close'));
+      await phone.findControl(t('common.close')).waitFor({ state: 'hidden' });
       await phone.fillField(t('declaration.plate'), '');
       await phone.fillField(t('declaration.carrierVat'), '997654320');
       await phone.tap(t('declaration.addTrailer'));
