@@ -1,6 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useQueries } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useAppCore } from '../../context/useAppCore';
 import type { Account } from '../../domain/account';
 import { CHECK_INTERVAL_MS, findOpenDeclaration, type Declaration } from '../../domain/declaration';
@@ -11,6 +10,7 @@ import {
   getRereadDelay,
   type ReadResult,
 } from '../../services/notes/noteReadQuery';
+import { useStatusReads } from './useStatusReads';
 
 export interface BatchRow extends NoteWithDeclarations {
   url: string;
@@ -27,6 +27,13 @@ export function mergeDuplicateRows<Row extends BatchRow>(rows: Row[]): Row[] {
   return rows.filter((_row, index) => ids.indexOf(ids[index] ?? '') === index);
 }
 
+/** Whether a failed read or a declaration without an answer calls for another read. */
+function isRereadDue(read: ReadResult | undefined, unanswered: Declaration | undefined): boolean {
+  const delay = getRereadDelay(read, unanswered);
+  const elapsedMs = Date.now() - (read?.startedAt ?? 0);
+  return delay !== undefined && elapsedMs >= Math.max(delay, CHECK_INTERVAL_MS);
+}
+
 /**
  * The notes behind `urls`. Statuses are read four at a time: all of them first if `readsAll`, and
  * then those with a failed read or a declaration that is still being checked.
@@ -37,8 +44,7 @@ export function useBatchRows(
   readsAll: boolean,
 ): { rows: BatchRow[]; rereadAll(): void } {
   const core = useAppCore();
-  const isFocused = useIsFocused();
-  const [openedAt, setOpenedAt] = useState(Date.now);
+  const [readsValidFrom, setReadsValidFrom] = useState(Date.now);
   const locators = useMemo(() => urls.map(url => ({ url })), [urls]);
   const storedNotes = useStoredNotes(account, locators);
   const queries = useMemo(
@@ -47,7 +53,6 @@ export function useBatchRows(
     [account, core, locators],
   );
   const reads = useQueries({ queries });
-  const queuedUrls = useRef(new Set<string>());
 
   const rows = urls.map((url, index): BatchRow => {
     const { note, declarations = [], isLoading = true } = storedNotes[index] ?? {};
@@ -58,57 +63,17 @@ export function useBatchRows(
       note,
       declarations,
       isLoading,
-      read: read && read.startedAt >= openedAt ? read : undefined,
+      read: read && read.startedAt >= readsValidFrom ? read : undefined,
       openDeclaration: note && findOpenDeclaration(declarations, note, Date.now()),
     };
   });
 
-  function queueRead(url: string): void {
-    const queue = queuedUrls.current;
-    if (!queue.has(url)) {
-      queue.add(url);
-      void core.limitBackgroundRead(async () => {
-        // The screen empties the queue when it closes.
-        if (queue.has(url)) {
-          await core.queryClient.prefetchQuery(getNoteReadQuery(core, account, { url }));
-          queue.delete(url);
-        }
-      });
-    }
+  function needsRead({ read, openDeclaration }: BatchRow): boolean {
+    const isInFlight = openDeclaration && core.declarations.inFlightIds.has(openDeclaration.id);
+    return (readsAll && !read) || isRereadDue(read, isInFlight ? undefined : openDeclaration);
   }
 
-  const readDueRows = useEffectEvent(() => {
-    for (const { url, read, openDeclaration } of rows) {
-      const isUnanswered =
-        openDeclaration && !core.declarations.inFlightIds.has(openDeclaration.id);
-      const delay = getRereadDelay(read, isUnanswered ? openDeclaration : undefined);
-      const isDue =
-        delay !== undefined &&
-        (delay <= CHECK_INTERVAL_MS || Date.now() >= (read?.startedAt ?? 0) + delay);
-      if (isDue || (readsAll && !read)) {
-        queueRead(url);
-      }
-    }
-  });
+  useStatusReads(account, () => rows.filter(needsRead).map(row => row.url), readsValidFrom);
 
-  const isStorageRead = rows.every(row => !row.isLoading);
-  const [hasLoaded, setHasLoaded] = useState(readsAll);
-  if (isStorageRead && !hasLoaded) {
-    setHasLoaded(true);
-  }
-
-  useEffect(() => {
-    if (!isFocused || !hasLoaded) {
-      return undefined;
-    }
-    readDueRows();
-    const timer = setInterval(readDueRows, CHECK_INTERVAL_MS);
-    return () => {
-      clearInterval(timer);
-      queuedUrls.current.clear();
-      queuedUrls.current = new Set();
-    };
-  }, [hasLoaded, isFocused, openedAt, urls]);
-
-  return { rows, rereadAll: () => setOpenedAt(Date.now()) };
+  return { rows, rereadAll: () => setReadsValidFrom(Date.now()) };
 }

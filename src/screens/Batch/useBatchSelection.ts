@@ -53,6 +53,10 @@ export function useBatchSelection(
     rows.some(row => !findExclusion(row, action, account.vat));
   const action =
     chosenAction ?? (!hasEligibleRow('start') && hasEligibleRow('delivery') ? 'delivery' : 'start');
+  // A status that a later retry reads must not turn the button into the other declaration.
+  if (!chosenAction && hasEligibleRow(action) && rows.every(row => row.read && !row.isLoading)) {
+    setChosenAction(action);
+  }
   // A group often spans several stops, so its rows start unticked for delivery.
   const isTickedByDefault = ticks.byDefault ?? (action === 'start' || source === 'scanned');
 
