@@ -1,4 +1,4 @@
-import { useInfiniteQuery, type InfiniteData } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useAppCore } from '../../context/useAppCore';
 import type { Account, NoteDirection } from '../../domain/account';
@@ -20,12 +20,19 @@ export interface RemoteNotes {
   notes?: ListedNote[];
   /** Such as `12`, or `12+` while AADE has more pages. */
   countText?: string;
+  /** A further page does not change it, so the rows keep the statuses that they have read. */
   updatedAt: number;
   failure?: Failure;
   isFetching: boolean;
   hasMore: boolean;
   loadMore(): void;
   refresh(): Promise<unknown>;
+}
+
+interface LoadedPages {
+  pages: NoteListPage[];
+  /** When the first page arrived. */
+  updatedAt: number;
 }
 
 /** A cancellation can arrive on another page than its note. */
@@ -43,7 +50,10 @@ function joinPages(pages: NoteListPage[]): ListedNote[] {
     );
 }
 
-/** The company's notes at AADE. Nothing is fetched unless `isOpen`, and each page takes a tap. */
+/**
+ * The company's notes at AADE. Nothing is fetched unless `isOpen`, and each page takes a tap. It is
+ * not an infinite query, because that would spend a document call on every page at each refresh.
+ */
 export function useRemoteNotes(
   account: Account,
   query: NoteListQuery,
@@ -51,44 +61,40 @@ export function useRemoteNotes(
 ): RemoteNotes {
   const core = useAppCore();
   const queryKey = queryKeys.noteList(account.id, query);
-  const { data, dataUpdatedAt, error, isFetching, hasNextPage, fetchNextPage, refetch } =
-    useInfiniteQuery({
-      queryKey,
-      queryFn: ({ pageParam }) => listNotes(core, account, { ...query, pageToken: pageParam }),
-      initialPageParam: undefined as string | undefined,
-      getNextPageParam: page => page.nextPageToken,
-      enabled: isOpen,
-      // React Query would fetch every loaded page of a stale list again.
-      staleTime: ({ state }) => ((state.data?.pages.length ?? 0) > 1 ? Infinity : LIST_LIFETIME_MS),
-      gcTime: LIST_LIFETIME_MS,
-    });
+  const { data, error, isFetching, refetch } = useQuery({
+    queryKey,
+    queryFn: async (): Promise<LoadedPages> => {
+      const firstPage = await listNotes(core, account, query);
+      return { pages: [firstPage], updatedAt: Date.now() };
+    },
+    enabled: isOpen,
+    staleTime: LIST_LIFETIME_MS,
+    gcTime: LIST_LIFETIME_MS,
+  });
   const notes = useMemo(() => data && joinPages(data.pages), [data]);
+  const pageToken = data?.pages.at(-1)?.nextPageToken;
 
-  /** A refresh is one call: it starts again from the first page. */
-  function refresh(): Promise<unknown> {
-    if (core.platform.getDocumentRetryAt(account.apiUser) === undefined) {
-      core.queryClient.setQueryData<InfiniteData<NoteListPage>>(
+  function loadMore(): void {
+    if (data && pageToken) {
+      void core.queryClient.prefetchQuery({
         queryKey,
-        current =>
-          current && {
-            pages: current.pages.slice(0, 1),
-            pageParams: current.pageParams.slice(0, 1),
-          },
-        { updatedAt: dataUpdatedAt },
-      );
+        queryFn: async (): Promise<LoadedPages> => {
+          const nextPage = await listNotes(core, account, { ...query, pageToken });
+          return { ...data, pages: [...data.pages, nextPage] };
+        },
+      });
     }
-    return refetch({ cancelRefetch: false });
   }
 
   return {
     direction: query.direction,
     notes,
-    countText: notes && `${notes.length}${hasNextPage ? '+' : ''}`,
-    updatedAt: dataUpdatedAt,
+    countText: notes && `${notes.length}${pageToken ? '+' : ''}`,
+    updatedAt: data?.updatedAt ?? 0,
     failure: error && !isFetching ? getFailure(error) : undefined,
     isFetching,
-    hasMore: hasNextPage,
-    loadMore: () => fetchNextPage({ cancelRefetch: false }),
-    refresh,
+    hasMore: pageToken !== undefined,
+    loadMore,
+    refresh: () => refetch({ cancelRefetch: false }),
   };
 }

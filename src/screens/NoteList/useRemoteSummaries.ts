@@ -3,6 +3,7 @@ import type { Account } from '../../domain/account';
 import type { NoteContent, NoteState } from '../../domain/note';
 import { summarizeNote, type NoteSummary } from '../../domain/noteSummary';
 import { useNoteIndex } from '../../hooks/useNoteIndex';
+import { useStoredNotes } from '../../hooks/useStoredNotes';
 import { getListedLocator } from '../../services/notes/listNotes';
 import type { RemoteNotes } from './useRemoteNotes';
 
@@ -24,13 +25,29 @@ function summarizeListedNote(
   return { ...summary, locator: getListedLocator(content, vat) };
 }
 
+/** By MARK, the notes whose card has read a status since `time`. An older saved copy is left out. */
+function useCardSummaries(account: Account, time: number): Map<string | undefined, NoteSummary> {
+  const { index } = useNoteIndex(account);
+  const openedSummaries = useMemo(
+    () => (index ?? []).filter(({ scannedAt }) => scannedAt >= time),
+    [index, time],
+  );
+  const locators = useMemo(() => openedSummaries.map(({ locator }) => locator), [openedSummaries]);
+  const storedNotes = useStoredNotes(account, locators);
+  return new Map(
+    openedSummaries
+      .filter((_summary, position) => (storedNotes[position]?.note?.fetchedAt ?? 0) >= time)
+      .map(summary => [summary.mark, summary]),
+  );
+}
+
 /** Each listed note with its latest known status: from its card, its row's read, or the list. */
 export function useRemoteSummaries(
   account: Account,
   { notes, updatedAt }: RemoteNotes,
 ): RemoteSummaries {
   const { vat } = account;
-  const { index } = useNoteIndex(account);
+  const cardSummaries = useCardSummaries(account, notes ? updatedAt : Infinity);
   const [readSummaries, setReadSummaries] = useState<Record<string, NoteSummary>>({});
   const contentsByMark = useMemo(
     () => new Map(notes?.map(({ content }) => [content.mark, content])),
@@ -52,16 +69,10 @@ export function useRemoteSummaries(
     [contentsByMark, updatedAt, vat],
   );
 
-  const summaries = useMemo(() => {
-    const openedSinceListed = (index ?? []).filter(
-      ({ scannedAt, status }) => status && scannedAt >= updatedAt,
-    );
-    const cardSummaries = new Map(openedSinceListed.map(summary => [summary.mark, summary]));
-    return listedSummaries.map(
-      summary =>
-        cardSummaries.get(summary.mark) ?? readSummaries[`${summary.mark} ${updatedAt}`] ?? summary,
-    );
-  }, [index, listedSummaries, readSummaries, updatedAt]);
+  const summaries = listedSummaries.map(
+    summary =>
+      cardSummaries.get(summary.mark) ?? readSummaries[`${summary.mark} ${updatedAt}`] ?? summary,
+  );
 
   return { summaries, contentsByMark, saveState };
 }
