@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AppState, BackHandler, Modal, RefreshControl } from 'react-native';
+import { AppState, BackHandler, Modal, RefreshControl, useColorScheme } from 'react-native';
 import { advanceTime } from './renderApp';
 
 const TRANSITION_MS = 350;
@@ -19,6 +19,13 @@ function captureListeners(emitter) {
 
 const appStateListeners = captureListeners(AppState);
 const backListeners = captureListeners(BackHandler);
+
+afterEach(() => setColorScheme('light'));
+
+/** Sets the phone's appearance. Call it before the launch. */
+export function setColorScheme(scheme) {
+  useColorScheme.mockReturnValue(scheme);
+}
 
 /** `state` is `active`, `inactive` or `background`. */
 export async function setAppState(state) {
