@@ -25,10 +25,9 @@ export class CodeGate {
 
   /** Returns the code to handle, if the frame holds one that is new and no lock is in force. */
   readFrame(texts: string[], now: number, isPaused: boolean): ScannedCode | undefined {
-    for (const [text, seenAt] of this.handledTexts) {
-      if (now - seenAt > OUT_OF_FRAME_MS) {
-        this.handledTexts.delete(text);
-      } else if (texts.includes(text)) {
+    this.removeExpiredTexts(now);
+    for (const text of texts) {
+      if (this.handledTexts.has(text)) {
         this.handledTexts.set(text, now);
       }
     }
@@ -62,6 +61,15 @@ export class CodeGate {
   reset(): void {
     this.lockedUntil = 0;
     this.handledTexts.clear();
+  }
+
+  /** Forgets the codes that have left the frame. Call it when the camera stops. */
+  removeExpiredTexts(now: number): void {
+    for (const [text, seenAt] of this.handledTexts) {
+      if (now - seenAt > OUT_OF_FRAME_MS) {
+        this.handledTexts.delete(text);
+      }
+    }
   }
 
   /** The camera saw nothing while it was off, so the last code may still be in front of it. */

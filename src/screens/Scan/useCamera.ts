@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { useAppCore } from '../../context/useAppCore';
 import { useIsForeground } from '../../hooks/useIsForeground';
 import type { ScannerViewProps } from '../../services/AppServices';
@@ -28,9 +28,21 @@ export function useCamera(): CameraState {
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [attemptCount, setAttemptCount] = useState(0);
 
-  // This also runs on return from the phone's settings.
+  function restartCamera(): void {
+    setError(undefined);
+    setAttemptCount(attemptCount + 1);
+  }
+
+  const restartFailedCamera = useEffectEvent(() => {
+    if (error === 'cameraFailed') {
+      restartCamera();
+    }
+  });
+
+  // This also runs on return from the phone's settings, or from an app that held the camera.
   useEffect(() => {
     if (isActive) {
+      restartFailedCamera();
       const currentPermission = camera.getPermission();
       setPermission(currentPermission);
       if (currentPermission === 'undetermined') {
@@ -50,11 +62,13 @@ export function useCamera(): CameraState {
     problem,
     hasTorch: hasTorch && !problem,
     attemptCount,
-    viewProps: { isActive, isTorchOn: isTorchOn && isActive, onReady, onError: setError },
-    toggleTorch: () => setIsTorchOn(!isTorchOn),
-    restartCamera: () => {
-      setError(undefined);
-      setAttemptCount(attemptCount + 1);
+    viewProps: {
+      isActive,
+      isTorchOn: isTorchOn && isActive && !problem,
+      onReady,
+      onError: setError,
     },
+    toggleTorch: () => setIsTorchOn(!isTorchOn),
+    restartCamera,
   };
 }

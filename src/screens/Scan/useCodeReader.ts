@@ -3,6 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { useToast } from '../../components/overlays/ToastProvider';
+import { useOverlays } from '../../components/overlays/useOverlays';
 import { useAppCore } from '../../context/useAppCore';
 import type { Account } from '../../domain/account';
 import { CodeGate } from '../../domain/CodeGate';
@@ -31,6 +32,7 @@ export function useCodeReader(
   const core = useAppCore();
   const navigation = useNavigation();
   const showToast = useToast();
+  const { isOverlayOpen } = useOverlays();
   const [feedback, setFeedback] = useState<ScanFeedback>('idle');
   const isHandling = useRef(false);
   const accountId = account.id;
@@ -42,6 +44,8 @@ export function useCodeReader(
   useEffect(() => {
     if (isCameraActive) {
       gate.resumeReads(Date.now());
+    } else {
+      gate.removeExpiredTexts(Date.now());
     }
   }, [gate, isCameraActive]);
 
@@ -109,7 +113,8 @@ export function useCodeReader(
   }
 
   async function onCodesRead(texts: string[]): Promise<void> {
-    const code = gate.readFrame(texts, Date.now(), isHandling.current || !navigation.isFocused());
+    const isPaused = isHandling.current || !navigation.isFocused() || isOverlayOpen();
+    const code = gate.readFrame(texts, Date.now(), isPaused);
     if (!code) {
       return;
     }
