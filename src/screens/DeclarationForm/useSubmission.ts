@@ -49,8 +49,9 @@ export function useSubmission(
   const [isBusy, runSubmit] = useSingleFlight();
   const [isSending, setIsSending] = useState(false);
   const [notice, setNotice] = useState<NoticeProps>();
-  // The input of an unanswered declaration is saved with it, so leaving loses nothing.
-  const allowLeave = useDiscardPrompt(form.formState.isDirty && !openDeclaration);
+  // Leaving does not stop a submission, so "Discard" would be untrue. The input of an unanswered
+  // declaration is saved with it.
+  const allowLeave = useDiscardPrompt(form.formState.isDirty && !isSending && !openDeclaration);
   const isFinished = useRef(false);
   const awaitedIds = useRef(new Set<string>());
 
@@ -123,6 +124,24 @@ export function useSubmission(
     showToast('warning', `${cause}. ${t('declaration.open.checking')}.`);
   }
 
+  async function reportChange(): Promise<void> {
+    // The read that found the change has not gone through the card's query.
+    void restartNoteRead(core, account, locator);
+    const ownMovements = await Promise.all(
+      [...awaitedIds.current].map(id => findRecordedMovement(core, account, locator, id)),
+    );
+    // When the change is this form's earlier attempt, it is reported as a late acceptance.
+    if (!ownMovements.some(Boolean)) {
+      reportProblem({
+        tone: 'amber',
+        icon: 'update',
+        message: t('declaration.changed'),
+        detail: t('declaration.changedHint'),
+        action: { label: t('declaration.viewNote'), onPress: closeForm },
+      });
+    }
+  }
+
   async function reportResult(result: SubmitResult): Promise<void> {
     switch (result.kind) {
       case 'sent':
@@ -141,15 +160,7 @@ export function useSubmission(
           message: t('declaration.blocked'),
         });
       case 'changed':
-        // The read that found the change has not gone through the card's query.
-        void restartNoteRead(core, account, locator);
-        return reportProblem({
-          tone: 'amber',
-          icon: 'update',
-          message: t('declaration.changed'),
-          detail: t('declaration.changedHint'),
-          action: { label: t('declaration.viewNote'), onPress: closeForm },
-        });
+        return reportChange();
     }
   }
 
