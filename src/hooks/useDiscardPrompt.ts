@@ -14,15 +14,17 @@ export function useDiscardPrompt(hasChanges: boolean): () => void {
   const isLeaveAllowed = useRef(false);
 
   usePreventRemove(hasChanges, async ({ data }) => {
-    const mayLeave =
-      isLeaveAllowed.current ||
-      (await askConfirmation({
-        title: t('common.discard.title'),
-        message: t('common.discard.message'),
-        confirmLabel: t('common.discard.confirm'),
-        cancelLabel: t('common.discard.cancel'),
-      }));
-    if (mayLeave) {
+    if (isLeaveAllowed.current) {
+      return navigation.dispatch(data.action);
+    }
+    const isConfirmed = await askConfirmation({
+      title: t('common.discard.title'),
+      message: t('common.discard.message'),
+      confirmLabel: t('common.discard.confirm'),
+      cancelLabel: t('common.discard.cancel'),
+    });
+    // The form can close itself while the dialog is open. The action would then close another screen.
+    if (isConfirmed && !isLeaveAllowed.current) {
       navigation.dispatch(data.action);
     }
   });
