@@ -1,4 +1,6 @@
+import { mkdtemp, rm } from 'node:fs/promises';
 import type { AddressInfo } from 'node:net';
+import os from 'node:os';
 import path from 'node:path';
 
 const CONFIG_FILE = path.join(__dirname, '../preview/vite.config.mts');
@@ -23,13 +25,22 @@ export async function startPreview(
     return { url: getOrigin(server.httpServer.address()), close: () => server.close() };
   }
 
-  // Without a watcher, editing a file does not reload the page under a running script.
+  // Two servers that share a dependency cache replace each other's files.
+  const cacheDir = await mkdtemp(path.join(os.tmpdir(), 'eftase-vite-'));
   const server = await vite.createServer({
     ...config,
-    server: { port: ANY_FREE_PORT, watch: null },
+    cacheDir,
+    // An edit must not reload the page under a running script. Vite drops an inline `watch: null`.
+    server: { port: ANY_FREE_PORT, watch: { ignored: () => true } },
   });
   await server.listen();
-  return { url: getOrigin(server.httpServer?.address()), close: () => server.close() };
+  return {
+    url: getOrigin(server.httpServer?.address()),
+    async close() {
+      await server.close();
+      await rm(cacheDir, { recursive: true, force: true });
+    },
+  };
 }
 
 function getOrigin(serverAddress: AddressInfo | string | null | undefined): string {
