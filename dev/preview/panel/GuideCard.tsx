@@ -8,7 +8,8 @@ export function GuideCard(): ReactElement {
       <ol className="guide">
         <li>
           <span>
-            Click the <b>Ready to load</b> code below to scan it, then tap <b>Start transport</b>.
+            Click the <b>Ready to load</b> code below to scan it, then tap <b>Start transport</b>{' '}
+            and send the form.
           </span>
         </li>
         <li>
@@ -18,8 +19,8 @@ export function GuideCard(): ReactElement {
         </li>
         <li>
           <span>
-            In Accounts, pick <b>{COMPANIES.recipient.name}</b>. Scan the same code and tap{' '}
-            <b>Confirm receipt</b>.
+            Tap <b>Scan next</b>, then the company name, and pick <b>{COMPANIES.recipient.name}</b>.
+            Scan the same code and tap <b>Confirm receipt</b>.
           </span>
         </li>
       </ol>
