@@ -9,6 +9,7 @@ import {
   openNoteList,
   storeNotes,
 } from '../support/noteListActions';
+import { pasteText } from '../support/pasteActions';
 import { advanceTime, createPhone } from '../support/renderApp';
 import { fillField, tap } from '../support/userActions';
 
@@ -184,6 +185,22 @@ describe('the document calls', () => {
     await advanceTime(300_000);
     await tap('Refresh');
     expect(getListedNumbers()).toHaveLength(1);
+  });
+
+  test('are counted together with those of the note cards', async () => {
+    const phone = await createPhone(['issuer']);
+    const notes = addNotes(phone, 8);
+    await phone.launchApp();
+    for (const note of notes) {
+      await pasteText(phone, note.printedUrl);
+      await tap('Back');
+    }
+
+    await tap('See all');
+    await tap('Outgoing', 'tab');
+
+    expect(screen.getByText(/Too many requests to AADE/)).toBeOnTheScreen();
+    expect(getDocumentCallCount(phone)).toBe(8);
   });
 
   test('stop at 8 in five minutes, and the list says when the next refresh is possible', async () => {
