@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
@@ -47,6 +47,10 @@ export function useAccountForm(previous: Account | undefined): AccountForm {
     resolver: createJoiResolver(() => createAccountSchema(!previous)),
   });
   const allowLeave = useDiscardPrompt(form.formState.isDirty);
+  const saveController = useRef<AbortController>(undefined);
+
+  // A form that is discarded during verification must not be saved.
+  useEffect(() => () => saveController.current?.abort(), []);
 
   /** When the account is gone, the screens below that were opened for it close too. */
   function closeScreen(isAccountGone: boolean): void {
@@ -74,10 +78,14 @@ export function useAccountForm(previous: Account | undefined): AccountForm {
     }
     Keyboard.dismiss();
     setFailure(undefined);
+    saveController.current = new AbortController();
+    const { signal } = saveController.current;
     try {
-      await saveAccountForm(core, values, previous);
-      showToast('success', t('accountForm.saved'));
-      closeScreen(isVatChanged);
+      await saveAccountForm(core, values, previous, signal);
+      if (!signal.aborted) {
+        showToast('success', t('accountForm.saved'));
+        closeScreen(isVatChanged);
+      }
     } catch (error) {
       setFailure(getFailure(error));
     }
