@@ -14,21 +14,28 @@ export function ProgressBar({
   const styles = useThemedStyles(createStyles);
   return (
     <View aria-hidden style={styles.track}>
-      {segments.map(({ tone, fraction }) => (
-        <View
-          key={tone}
-          style={{ width: `${fraction * 100}%`, backgroundColor: palette.tones[tone].text }}
-        />
-      ))}
+      {segments
+        .filter(({ fraction }) => fraction > 0)
+        .map(({ tone, fraction }) => (
+          <View
+            key={tone}
+            style={[
+              styles.segment,
+              { width: `${fraction * 100}%`, backgroundColor: palette.tones[tone].text },
+            ]}
+          />
+        ))}
     </View>
   );
 }
 
 const createStyles = (palette: Palette) =>
   StyleSheet.create({
+    segment: { flexShrink: 1, borderRadius: radius.pill },
     track: {
       alignSelf: 'stretch',
       flexDirection: 'row',
+      gap: 3,
       height: 8,
       borderRadius: radius.pill,
       overflow: 'hidden',

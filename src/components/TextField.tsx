@@ -39,7 +39,7 @@ export function TextField({
   const palette = usePalette();
   const styles = useThemedStyles(createStyles);
   const [isFocused, setIsFocused] = useState(false);
-  const visibleLabel = isRequired ? `${label} *` : label;
+  const visibleLabel = isRequired ? `${label}\u00a0*` : label;
   return (
     <FieldFrame
       label={isLabelHidden ? undefined : visibleLabel}

@@ -25,7 +25,7 @@ export function ThemedText({
   ...textProps
 }: ThemedTextProps): ReactElement {
   const palette = usePalette();
-  const isHeadline = typography[variant].fontSize > typography.heading.fontSize;
+  const isHeadline = isNumeric || typography[variant].fontSize > typography.heading.fontSize;
   const scaleLimit = Math.min(
     useContext(FontScaleLimit),
     FONT_SCALE_LIMITS[isHeadline ? 'headline' : 'content'],

@@ -11,7 +11,7 @@ export const TAB_BAR_HEIGHT = 60;
 /** Limits on the system's text size. */
 export const FONT_SCALE_LIMITS = {
   content: 2,
-  /** Large to begin with, so one long Greek word still fits a line. */
+  /** Large text and identifiers, so that a long Greek word or a MARK still fits a line. */
   headline: 1.6,
   /** Bars that grow with their text, at the cost of the content's room. */
   actionBar: 1.5,

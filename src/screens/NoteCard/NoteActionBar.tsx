@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { ActionBar } from '../../components/ActionBar';
 import { ACTION_BUTTONS } from '../../components/actionButtons';
 import { Button } from '../../components/Button';
@@ -72,10 +73,15 @@ export function NoteActionBar({ content, isDisabled, onAction }: NoteActionBarPr
 
   // The key makes a new action a new button, which ends a press that began on the old one.
   function renderButton(action: Action): ReactElement {
+    const { icon, variant } = ACTION_BUTTONS[action];
+    const isMain = action === mainAction;
     return (
       <Button
         key={action}
-        {...ACTION_BUTTONS[action]}
+        icon={isMain ? icon : undefined}
+        variant={variant}
+        isCompact={!isMain}
+        style={styles.button}
         label={t(`action.${action}`)}
         isDisabled={isDisabled || !actions.includes(action)}
         onPress={() => onAction(action)}
@@ -93,3 +99,7 @@ export function NoteActionBar({ content, isDisabled, onAction }: NoteActionBarPr
     </ActionBar>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { flexGrow: 1 },
+});

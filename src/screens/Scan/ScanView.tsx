@@ -44,7 +44,9 @@ export function ScanView({ account }: { account: Account }): ReactElement {
   return (
     <FontScaleLimit value={FONT_SCALE_LIMITS.fixedBar}>
       <View style={styles.screen}>
-        <View style={[styles.cameraArea, { paddingTop: top }]}>
+        <View
+          style={[styles.cameraArea, { paddingTop: top }, isCollecting && styles.collectingArea]}
+        >
           {camera.isGranted && (
             <View style={[styles.camera, camera.problem && styles.hiddenCamera]}>
               <ScannerView
@@ -123,6 +125,7 @@ const createStyles = (palette: Palette) =>
   StyleSheet.create({
     screen: { flex: 1, overflow: 'hidden', backgroundColor: palette.scannerBackground },
     cameraArea: { flex: 1, paddingBottom: spacing.xs },
+    collectingArea: { paddingBottom: '10%' },
     // The image continues behind the rounded corners of the sheet.
     camera: { position: 'absolute', top: 0, right: 0, bottom: -radius.sheet, left: 0 },
     hiddenCamera: { opacity: 0 },
@@ -142,7 +145,7 @@ const createStyles = (palette: Palette) =>
       backgroundColor: palette.scannerControl,
     },
     torchOn: { backgroundColor: palette.onFill },
-    modeButton: { flex: 1, paddingHorizontal: 6 },
+    modeButton: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 6 },
     sheet: {
       paddingHorizontal: spacing.lg,
       borderTopLeftRadius: radius.sheet,
