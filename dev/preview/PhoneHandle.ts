@@ -1,6 +1,7 @@
 import type { SamplePlatform } from '../platform/createSamplePlatform';
 import type { GeneratedNoteOptions } from '../platform/samples/generateNotes';
 import type { SimulatedNote } from '../platform/simulator/model';
+import type { StorageSize } from '../seedLargeStorage';
 import type { MemoryServices } from '../services/createMemoryServices';
 
 /** `window.eftase` on the phone page: what the control panel, tests and scripts operate. */
@@ -17,6 +18,8 @@ export interface PhoneHandle extends Pick<
    */
   scanCode(text: string): boolean;
   generateNotes(options: GeneratedNoteOptions & { seed: number; count: number }): SimulatedNote[];
+  /** Fills storage for the benchmark. Restart the app afterwards. */
+  seedLargeStorage(size: StorageSize): Promise<void>;
   /** Kills the app and starts it again. Storage and keychain stay. */
   restartApp(): void;
   /** Restarts the app with empty storage and keychain. AADE's records stay. */

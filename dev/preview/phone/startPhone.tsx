@@ -3,6 +3,7 @@ import type { AppServices, ScannerViewProps } from '../../../src/services/AppSer
 import { createSamplePlatform } from '../../platform/createSamplePlatform';
 import { FakePlatformClient } from '../../platform/FakePlatformClient';
 import { generateNotes } from '../../platform/samples/generateNotes';
+import { seedLargeStorage } from '../../seedLargeStorage';
 import { seedSampleAccounts } from '../../seedSampleAccounts';
 import { createAppProcess, type AppProcess } from '../../services/createAppProcess';
 import { createMemoryServices } from '../../services/createMemoryServices';
@@ -50,6 +51,7 @@ export async function startPhone(
     usesWebcam: options.usesWebcam,
     scanCode: text => paper.showCode(text),
     generateNotes: generatorOptions => generateNotes(simulator, generatorOptions),
+    seedLargeStorage: size => seedLargeStorage(services, sample, size),
     restartApp,
     reinstallApp() {
       services.storage.values.clear();

@@ -51,6 +51,8 @@ async function captureLooks(page: Page, device: Device, fileName: string): Promi
     await page.emulateMedia({ colorScheme: look === 'dark' ? 'dark' : 'light' });
     await page.waitForTimeout(RENDER_MS);
     await emulateLargeText(page, look === 'large');
+    // A changed layout is measured in a timer.
+    await page.waitForTimeout(RENDER_MS);
     await page.clock.runFor(1);
     await page.screenshot({
       path: path.join(OUTPUT_DIRECTORY, `${device.name}-${look}`, fileName),
