@@ -101,10 +101,11 @@ export function getBatchResult(
   if (unanswered && now < unanswered.checkUntil) {
     return { state: 'checking', declaration: unanswered };
   }
-  if (unanswered && item.skip?.kind !== 'changed') {
+  const latest = ownDeclarations.at(-1);
+  if (unanswered && unanswered === latest && item.skip?.kind !== 'changed') {
     return { state: 'notRecorded', declaration: unanswered };
   }
-  const cause = item.skip ?? ownDeclarations.at(-1)?.failure;
+  const cause = item.skip ?? latest?.failure;
   return cause ? { state: 'failed', cause } : { state: 'pending' };
 }
 

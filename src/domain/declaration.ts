@@ -43,10 +43,18 @@ export interface Declaration {
   checkUntil: number;
   /** The events that existed before sending. None of them can be this declaration. */
   knownMovementIds: string[];
+  /** When the phone learned that AADE had recorded it. */
+  acceptedAt?: number;
   /** The MARK in AADE's response. */
   eventMark?: string;
   /** The event in AADE's history that this declaration made. */
   movementId?: string;
+}
+
+/** A start sent for a note that AADE hid, addressed by `qrUrl`. */
+export interface HiddenStart {
+  qrUrl: string;
+  sentAt: number;
 }
 
 /**
@@ -59,10 +67,12 @@ export function findOpenDeclaration(
   now: number,
 ): Declaration | undefined {
   const latest = declarations.filter(declaration => declaration.state !== 'refused').at(-1);
-  if (!latest || latest.movementId) {
+  const movements = note.state?.movements ?? [];
+  // A stale response can lack the event that an earlier read has shown.
+  if (!latest || movements.some(({ id }) => id === latest.movementId)) {
     return undefined;
   }
-  const hasMovedOn = note.state?.movements.some(({ id }) => !latest.knownMovementIds.includes(id));
+  const hasMovedOn = movements.some(({ id }) => !latest.knownMovementIds.includes(id));
   return now >= latest.checkUntil && hasMovedOn ? undefined : latest;
 }
 
@@ -86,6 +96,16 @@ export function conflictsWithOpenDeclaration(
 /** A transport declaration that follows an open one could be recorded twice, so the user is asked. */
 export function needsResendWarning(open: Declaration, action: Action): boolean {
   return isTransportAction(action) && isTransportAction(open.request.action);
+}
+
+/** Whether `request` repeats a transport declaration that AADE accepted and does not show yet. */
+export function repeatsAcceptedTransport(open: Declaration, request: DeclarationRequest): boolean {
+  return (
+    open.state === 'accepted' &&
+    'vehiclePlate' in open.request &&
+    'vehiclePlate' in request &&
+    open.request.vehiclePlate === request.vehiclePlate
+  );
 }
 
 /** Whether `failure` proves that AADE recorded nothing. */

@@ -106,7 +106,8 @@ export function restoreValues(
   decimalSeparator: string,
 ): DeclarationValues {
   const values = { ...defaults, reason: localDetails?.reason ?? '' };
-  if ('packages' in request && request.packages.length > 0) {
+  // Only a partial delivery sends its packages, so the others keep the defaults.
+  if ('vehiclePlate' in request || ('outcome' in request && request.outcome === 'partial')) {
     values.packages = request.packages.map(item => toPackageInput(item, getDeclaredPackages(note)));
   }
   if (localDetails?.lines) {

@@ -4,6 +4,7 @@ import {
   conflictsWithOpenDeclaration,
   findOpenDeclaration,
   needsResendWarning,
+  repeatsAcceptedTransport,
   type Declaration,
 } from '../../domain/declaration';
 import type { Failure } from '../../domain/failure';
@@ -68,6 +69,7 @@ export function checkIntent(
   const isOwnRecipient = read.note.content?.recipientVat === intent.account.vat;
   const mustWait =
     open.state === 'sending' ||
+    repeatsAcceptedTransport(open, intent.request) ||
     (readStartedAt < open.checkUntil && conflictsWithOpenDeclaration(open, action, isOwnRecipient));
   const lacksWarning = needsResendWarning(open, action) && intent.resendOfId !== open.id;
   return mustWait || lacksWarning ? { kind: 'blocked' } : undefined;

@@ -20,6 +20,7 @@ export async function reconcileNote(
       stored,
       storedNote.state?.movements ?? [],
       account.vat,
+      Date.now(),
     );
     if (reconciled.some((declaration, index) => declaration !== stored[index])) {
       core.declarations.putDeclarations(account.id, storedNote, reconciled);

@@ -7,7 +7,8 @@ import { readNote } from '../notes/readNote';
 import { REQUEST_TIMEOUT_MS, type Credentials } from '../platform/PlatformClient';
 import { rememberDeclaration } from '../storage/accountDefaults';
 import { checkIntent, type DeclarationIntent, type NotSent } from './checkIntent';
-import { hasUnconfirmedTwin } from './hasUnconfirmedTwin';
+import { commitHiddenStart, hasUnsettledHiddenStart } from './hiddenStarts';
+import { reconcileNote } from './reconcileNote';
 
 /** The state of a sent declaration is `accepted`, `refused` or `unconfirmed`. */
 export type SubmitResult = NotSent | { kind: 'sent'; declaration: Declaration };
@@ -19,9 +20,13 @@ interface PreparedDeclaration {
   credentials: Credentials;
 }
 
-function createDeclaration(intent: DeclarationIntent, note: StoredNote): Declaration {
+function createDeclaration(
+  intent: DeclarationIntent,
+  note: StoredNote,
+  previous: Declaration | undefined,
+): Declaration {
   const { role, request, localDetails, batchId } = intent;
-  const sentAt = Date.now();
+  const now = Date.now();
   return {
     id: createId(),
     role,
@@ -29,9 +34,10 @@ function createDeclaration(intent: DeclarationIntent, note: StoredNote): Declara
     localDetails,
     batchId,
     state: 'sending',
-    sentAt,
+    // Declarations are ordered by `sentAt`, and the phone's clock can be set back.
+    sentAt: Math.max(now, previous?.sentAt ?? 0),
     // This value serves after an app kill, when nothing tells how long the request ran.
-    checkUntil: sentAt + REQUEST_TIMEOUT_MS + CHECK_PERIOD_MS,
+    checkUntil: now + REQUEST_TIMEOUT_MS + CHECK_PERIOD_MS,
     knownMovementIds: note.state?.movements.map(movement => movement.id) ?? [],
   };
 }
@@ -54,10 +60,13 @@ async function prepareDeclaration(
     if (notSent) {
       return notSent;
     }
-    if (isHidden && (await hasUnconfirmedTwin(core, account, note, readStartedAt))) {
-      return { kind: 'blocked' };
+    if (isHidden && note.qrUrl) {
+      if (await hasUnsettledHiddenStart(core, account, note.qrUrl, readStartedAt)) {
+        return { kind: 'blocked' };
+      }
+      await commitHiddenStart(core, account, note.qrUrl);
     }
-    const declaration = createDeclaration(intent, note);
+    const declaration = createDeclaration(intent, note, declarations.at(-1));
     await core.declarations.commitDeclarations(account.id, note, [...declarations, declaration]);
     core.declarations.inFlightIds.add(declaration.id);
     return { kind: 'prepared', declaration, note, credentials };
@@ -69,7 +78,7 @@ async function sendDeclaration(
   core: AppCore,
   { declaration, note, credentials }: PreparedDeclaration,
 ): Promise<Declaration> {
-  let result: Pick<Declaration, 'state' | 'eventMark' | 'failure'>;
+  let result: Pick<Declaration, 'state' | 'acceptedAt' | 'eventMark' | 'failure'>;
   try {
     const reference = getNoteReference(note);
     const { eventMark } = await core.platform.declareMovement(
@@ -77,7 +86,7 @@ async function sendDeclaration(
       reference,
       declaration.request,
     );
-    result = { state: 'accepted', eventMark };
+    result = { state: 'accepted', acceptedAt: Date.now(), eventMark };
   } catch (error) {
     const failure = getFailure(error);
     result = { state: isDefiniteRefusal(failure) ? 'refused' : 'unconfirmed', failure };
@@ -102,18 +111,17 @@ async function saveResult(
     })
     .catch(() => undefined);
   core.declarations.inFlightIds.delete(settled.id);
+  await reconcileNote(core, account, locator).catch(() => undefined);
   if (settled.state !== 'refused') {
     await rememberDeclaration(core.store, account.id, settled.role, settled.request);
   }
 }
 
 /** Marks the note in the lists while its declaration has no answer, after an app kill too. */
-async function flagNote(
-  core: AppCore,
-  { account, locator }: DeclarationIntent,
-  isUnconfirmed: boolean,
-): Promise<void> {
-  await core.notes.updateNote(account, locator, () => ({ isUnconfirmed })).catch(() => undefined);
+async function flagNote(core: AppCore, { account, locator }: DeclarationIntent): Promise<void> {
+  await core.notes
+    .updateNote(account, locator, () => ({ isUnconfirmed: true }))
+    .catch(() => undefined);
 }
 
 /**
@@ -139,12 +147,9 @@ export async function submitDeclaration(
     }
     const [declaration] = await Promise.all([
       sendDeclaration(core, prepared),
-      flagNote(core, intent, true),
+      flagNote(core, intent),
     ]);
     await saveResult(core, intent, declaration);
-    if (declaration.state === 'accepted') {
-      await flagNote(core, intent, false);
-    }
     return { kind: 'sent', declaration };
   } finally {
     core.submitLocks.delete(lock);

@@ -1,6 +1,7 @@
 import type { Account } from '../../domain/account';
 import { FailureError, getFailure, type Failure } from '../../domain/failure';
 import { findProviderName } from '../../domain/links/providers';
+import { isTransportAction } from '../../domain/movement';
 import type { NoteReference, NoteState } from '../../domain/note';
 import { getNoteReference, type NoteLocator, type StoredNote } from '../../domain/storedNote';
 import { isKeyRefused } from '../accounts/isKeyRefused';
@@ -50,9 +51,12 @@ async function saveState(
   locator: NoteLocator,
   changes: { qrUrl?: string; state: NoteState; fetchedAt: number },
 ): Promise<StoredNote> {
-  const { mark } = changes.state;
+  const { mark, movements } = changes.state;
+  const hasCarried = movements.some(
+    ({ type, actorVat }) => isTransportAction(type) && actorVat === account.vat,
+  );
   const listedContent = await core.store.read(records.listedContent(account.id, mark));
-  return core.notes.updateNote(account, locator, ({ fetchedAt = 0, content }) => {
+  return core.notes.updateNote(account, locator, ({ fetchedAt = 0, content, wasHidden }) => {
     // A slow response must not replace that of a later request. A time in the future means only
     // that the phone's clock was set back.
     const isOvertaken = fetchedAt > changes.fetchedAt && fetchedAt <= Date.now();
@@ -60,6 +64,9 @@ async function saveState(
     return {
       ...(isOvertaken ? {} : changes),
       mark,
+      // A company that can read a note it never carried is on the document: the refusal had
+      // another cause, such as a key that AADE refused at the time.
+      wasHidden: wasHidden && (hasCarried || isOvertaken),
       content: knownContent,
       qrUrl: changes.qrUrl ?? knownContent?.qrUrl,
     };

@@ -1,6 +1,7 @@
 import type { Declaration } from '../../domain/declaration';
+import { getUrlKey } from '../../domain/links/urlKey';
 import { getNoteIds, type StoredNote } from '../../domain/storedNote';
-import { records } from './records';
+import { records, type StoredRecord } from './records';
 import type { RecordStore } from './RecordStore';
 
 /** Joins the records of a note's identifiers, oldest first. The first copy of a declaration wins. */
@@ -9,6 +10,12 @@ export function joinDeclarations(lists: Declaration[][]): Declaration[] {
     .flat()
     .filter((declaration, index, all) => all.findIndex(({ id }) => id === declaration.id) === index)
     .sort((first, second) => first.sentAt - second.sentAt);
+}
+
+/** Prefers `qrUrl` to a scanned link, because a provider's link leads to it but not the reverse. */
+function getWrittenRecord(accountId: string, note: StoredNote): StoredRecord<Declaration[]> {
+  const noteId = !note.mark && note.qrUrl ? getUrlKey(note.qrUrl) : getNoteIds(note)[0];
+  return records.declarations(accountId, noteId);
 }
 
 /**
@@ -35,11 +42,11 @@ export class DeclarationStore {
     note: StoredNote,
     declarations: Declaration[],
   ): Promise<void> {
-    return this.store.commit(records.declarations(accountId, getNoteIds(note)[0]), declarations);
+    return this.store.commit(getWrittenRecord(accountId, note), declarations);
   }
 
   /** If this write is lost, the stored declaration stays `sending`, and a later read settles it. */
   putDeclarations(accountId: string, note: StoredNote, declarations: Declaration[]): void {
-    this.store.put(records.declarations(accountId, getNoteIds(note)[0]), declarations);
+    this.store.put(getWrittenRecord(accountId, note), declarations);
   }
 }

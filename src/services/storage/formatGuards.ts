@@ -4,6 +4,7 @@ import {
   DECLARATION_STATES,
   type Declaration,
   type DeliveredLine,
+  type HiddenStart,
   type LocalDetails,
 } from '../../domain/declaration';
 import type {
@@ -131,7 +132,7 @@ const isNoteState = objectOf<NoteState>({
   allowedActions: optional(arrayOf(oneOf(ACTIONS))),
 });
 
-export const isStoredNote = objectOf<StoredNote>({
+const hasNoteFields = objectOf<StoredNote>({
   mark: isOptionalString,
   scannedUrls: isStringList,
   qrUrl: isOptionalString,
@@ -144,6 +145,9 @@ export const isStoredNote = objectOf<StoredNote>({
   wasHidden: isOptionalBoolean,
   isUnconfirmed: isOptionalBoolean,
 });
+
+export const isStoredNote: Guard<StoredNote> = (value): value is StoredNote =>
+  hasNoteFields(value) && Boolean(value.mark || value.scannedUrls.length > 0);
 
 export const isNoteSummary = objectOf<NoteSummary>({
   ids: (value): value is NoteSummary['ids'] => isStringList(value) && value.length > 0,
@@ -207,9 +211,12 @@ export const isDeclaration = objectOf<Declaration>({
   sentAt: isNumber,
   checkUntil: isNumber,
   knownMovementIds: isStringList,
+  acceptedAt: optional(isNumber),
   eventMark: isOptionalString,
   movementId: isOptionalString,
 });
+
+export const isHiddenStart = objectOf<HiddenStart>({ qrUrl: isString, sentAt: isNumber });
 
 const isBatchItem = objectOf<BatchItem>({
   url: isString,

@@ -1,6 +1,6 @@
 import type { Account, AccountDefaults } from '../../domain/account';
 import type { BatchWork } from '../../domain/batch';
-import type { Declaration } from '../../domain/declaration';
+import type { Declaration, HiddenStart } from '../../domain/declaration';
 import type { NoteContent } from '../../domain/note';
 import type { NoteSummary } from '../../domain/noteSummary';
 import { DEFAULT_SETTINGS, type Settings } from '../../domain/settings';
@@ -10,6 +10,7 @@ import {
   isAccountDefaults,
   isBatchWork,
   isDeclaration,
+  isHiddenStart,
   isNoteContent,
   isNoteSummary,
   isSettings,
@@ -88,6 +89,13 @@ export const records = {
     accountId,
     name: `declarations/${noteId}`,
     parse: json => filterValid(json, isDeclaration),
+  }),
+
+  /** The recent starts of hidden notes. They lead to declarations that no MARK leads to. */
+  hiddenStarts: (accountId: string): StoredRecord<HiddenStart[]> => ({
+    accountId,
+    name: 'hiddenStarts',
+    parse: json => filterValid(json, isHiddenStart),
   }),
 
   listedContent: (accountId: string, mark: string): StoredRecord<NoteContent | null> => ({
