@@ -65,8 +65,13 @@ export class AccountStore {
         createdAt: previous?.createdAt ?? new Date().toISOString(),
       };
       const accounts = await this.readAccounts();
-      const savedAccounts = previous
-        ? accounts.map(other => (other.id === previous.id ? account : other))
+      const replaced = accounts.find(other => other.id === previous?.id);
+      if (previous && !replaced) {
+        // The account was deleted while AADE was verifying its credentials.
+        throw new FailureError({ kind: 'storageFailed' });
+      }
+      const savedAccounts = replaced
+        ? accounts.map(other => (other === replaced ? account : other))
         : [...accounts, account];
 
       await guardStorage(this.keychain.saveKey(account.keyRef, apiKey));
@@ -78,12 +83,13 @@ export class AccountStore {
       }
       this.store.put(records.profile(account.id), account);
 
-      if (previous) {
-        await this.discardKey(previous.keyRef);
+      if (replaced) {
+        await this.discardKey(replaced.keyRef);
       }
-      if (previous && previous.id !== account.id) {
-        await this.store.removeAccount(previous.id);
-        this.queryClient.removeQueries({ queryKey: queryKeys.account(previous.id) });
+      if (replaced && replaced.id !== account.id) {
+        // The account is saved, so a failure here is not the caller's.
+        await this.store.removeAccount(replaced.id).catch(() => undefined);
+        this.queryClient.removeQueries({ queryKey: queryKeys.account(replaced.id) });
       }
       return account;
     });
@@ -110,21 +116,28 @@ export class AccountStore {
   removeAccount({ id, keyRef }: Account): Promise<void> {
     return this.store.runExclusive(async () => {
       await guardStorage(this.keychain.removeKey(keyRef));
-      await this.store.removeAccount(id);
       const remaining = (await this.readAccounts()).filter(account => account.id !== id);
       const active = remaining.find(account => account.isActive) ?? remaining[0];
-      await this.store.commit(records.accounts, withActiveAccount(remaining, active?.id));
-      this.queryClient.removeQueries({ queryKey: queryKeys.account(id) });
+      await this.store.removeAccount(id);
+      try {
+        await this.store.commit(records.accounts, withActiveAccount(remaining, active?.id));
+      } catch (error) {
+        this.store.reopenAccount(id);
+        throw error;
+      } finally {
+        this.queryClient.removeQueries({ queryKey: queryKeys.account(id) });
+      }
     });
   }
 
   /** iOS keeps keychain entries after an uninstall. A damaged list proves no key unused. */
   removeOrphanedKeys(): Promise<void> {
     return this.store.runExclusive(async () => {
-      if (!this.isListIntact) {
+      const accounts = await this.store.read(records.accounts).catch(() => null);
+      if (!this.isListIntact || !accounts) {
         return;
       }
-      const usedKeyRefs = (await this.readAccounts()).map(account => account.keyRef);
+      const usedKeyRefs = accounts.map(account => account.keyRef);
       const keyRefs = await this.keychain.listKeyRefs().catch(() => []);
       for (const keyRef of keyRefs.filter(ref => !usedKeyRefs.includes(ref))) {
         await this.discardKey(keyRef);

@@ -45,6 +45,11 @@ export class NoteStore {
     const notes = await Promise.all(
       noteIds.map(id => this.store.read(records.note(account.id, id))),
     );
+    // Another caller can have rebuilt the index and added a note to it in the meantime.
+    const currentIndex = await this.store.read(records.noteIndex(account.id));
+    if (currentIndex) {
+      return currentIndex;
+    }
     const index = sortNewestFirst(
       notes.flatMap(note => (note ? [summarizeNote(note, account.vat)] : [])),
     );

@@ -4,6 +4,7 @@ import type { KeyValueStorage } from '../AppServices';
 import { createLimiter } from '../createLimiter';
 import { queryKeys } from '../queryKeys';
 import type { StoredRecord } from './records';
+import { exceedsValueSize } from './valueSize';
 
 export interface RecordQuery<Value> {
   queryKey: QueryKey;
@@ -47,6 +48,8 @@ export class RecordStore {
   /** Runs one read-modify-write at a time. A task must not call `runExclusive` again. */
   readonly runExclusive = createLimiter(1);
   private readonly removedAccountIds = new Set<string | undefined>();
+  /** By storage key: values whose write is pending or has failed. The cache can drop its copy. */
+  private readonly unsavedValues = new Map<string, { value: unknown }>();
   private readonly writeErrorListeners = new Set<() => void>();
 
   constructor(
@@ -57,8 +60,12 @@ export class RecordStore {
   getQuery<Value>(record: StoredRecord<Value>): RecordQuery<Value> {
     return {
       queryKey: getQueryKey(record),
-      queryFn: async () =>
-        record.parse(parseJson(await guardStorage(this.storage.getItem(getStorageKey(record))))),
+      queryFn: async () => {
+        const key = getStorageKey(record);
+        const text = await guardStorage(this.storage.getItem(key));
+        const unsaved = this.unsavedValues.get(key);
+        return unsaved ? (unsaved.value as Value) : record.parse(parseJson(text));
+      },
       staleTime: Infinity,
     };
   }
@@ -72,15 +79,15 @@ export class RecordStore {
     if (this.removedAccountIds.has(record.accountId)) {
       throw new FailureError({ kind: 'storageFailed' });
     }
-    await guardStorage(this.storage.setItem(getStorageKey(record), JSON.stringify(value)));
+    await guardStorage(this.writeValue(record, value));
+    this.unsavedValues.delete(getStorageKey(record));
     this.queryClient.setQueryData<unknown>(getQueryKey(record), value);
   }
 
   /** Shows `value` at once and writes it in the background, so a full disk hides no AADE result. */
   put<Value>(record: StoredRecord<Value>, value: Value): void {
     if (!this.removedAccountIds.has(record.accountId)) {
-      this.queryClient.setQueryData<unknown>(getQueryKey(record), value);
-      this.reportFailure(this.storage.setItem(getStorageKey(record), JSON.stringify(value)));
+      this.trackWrite(record, value, this.writeValue(record, value));
     }
   }
 
@@ -91,8 +98,8 @@ export class RecordStore {
 
   remove(record: StoredRecord<unknown>): void {
     if (!this.removedAccountIds.has(record.accountId)) {
-      this.queryClient.setQueryData(getQueryKey(record), record.parse(undefined));
-      this.reportFailure(this.storage.multiRemove([getStorageKey(record)]));
+      const removal = this.storage.multiRemove([getStorageKey(record)]);
+      this.trackWrite(record, record.parse(undefined), removal);
     }
   }
 
@@ -109,14 +116,24 @@ export class RecordStore {
   /** Deletes the account's records, and drops whatever a request in flight writes afterwards. */
   async removeAccount(accountId: string): Promise<void> {
     this.removedAccountIds.add(accountId);
+    const prefix = getAccountPrefix(accountId);
     try {
-      const prefix = getAccountPrefix(accountId);
       const names = await this.listKeys(prefix);
       await guardStorage(this.storage.multiRemove(names.map(name => prefix + name)));
     } catch (error) {
-      this.removedAccountIds.delete(accountId);
+      this.reopenAccount(accountId);
       throw error;
     }
+    for (const key of this.unsavedValues.keys()) {
+      if (key.startsWith(prefix)) {
+        this.unsavedValues.delete(key);
+      }
+    }
+  }
+
+  /** Accepts the account's writes again, after a deletion that did not finish. */
+  reopenAccount(accountId: string): void {
+    this.removedAccountIds.delete(accountId);
   }
 
   /** Calls `listener` when a background write fails. Returns the function that unsubscribes. */
@@ -125,7 +142,22 @@ export class RecordStore {
     return () => this.writeErrorListeners.delete(listener);
   }
 
-  private reportFailure(write: Promise<void>): void {
-    write.catch(() => this.writeErrorListeners.forEach(listener => listener()));
+  private async writeValue<Value>(record: StoredRecord<Value>, value: Value): Promise<void> {
+    const text = JSON.stringify(value);
+    if (exceedsValueSize(text)) {
+      throw new Error(`Record ${record.name} exceeds MAX_VALUE_BYTE_COUNT`);
+    }
+    await this.storage.setItem(getStorageKey(record), text);
+  }
+
+  private trackWrite<Value>(record: StoredRecord<Value>, value: Value, write: Promise<void>): void {
+    const key = getStorageKey(record);
+    const unsaved = { value };
+    this.unsavedValues.set(key, unsaved);
+    this.queryClient.setQueryData<unknown>(getQueryKey(record), value);
+    write.then(
+      () => this.unsavedValues.get(key) === unsaved && this.unsavedValues.delete(key),
+      () => this.writeErrorListeners.forEach(listener => listener()),
+    );
   }
 }
