@@ -108,6 +108,20 @@ export function repeatsAcceptedTransport(open: Declaration, request: Declaration
   );
 }
 
+/**
+ * Whether the request of the latest transport declaration can still arrive although it is accepted.
+ * Without a MARK from AADE's response, the matching event can be another phone's.
+ */
+export function canTransportStillArrive(declarations: Declaration[], now: number): boolean {
+  const latest = declarations.filter(({ state }) => state !== 'refused').at(-1);
+  return (
+    latest?.state === 'accepted' &&
+    latest.eventMark === undefined &&
+    isTransportAction(latest.request.action) &&
+    now < latest.checkUntil
+  );
+}
+
 /** Whether `failure` proves that AADE recorded nothing. */
 export function isDefiniteRefusal({ kind }: Failure): boolean {
   return ['refused', 'unauthorized', 'notParty', 'rateLimited', 'unavailable'].includes(kind);

@@ -1,6 +1,7 @@
 import type { Account, Role } from '../../domain/account';
 import { canAddressAction, getAllowedActions } from '../../domain/allowedActions';
 import {
+  canTransportStillArrive,
   conflictsWithOpenDeclaration,
   findOpenDeclaration,
   needsResendWarning,
@@ -61,11 +62,17 @@ export function checkIntent(
   readStartedAt: number,
 ): NotSent | undefined {
   const notSent = checkNote(intent, read);
-  const open = findOpenDeclaration(declarations, read.note, readStartedAt);
-  if (notSent || !open) {
+  if (notSent) {
     return notSent;
   }
   const { action } = intent.request;
+  if (isTransportAction(action) && canTransportStillArrive(declarations, readStartedAt)) {
+    return { kind: 'blocked' };
+  }
+  const open = findOpenDeclaration(declarations, read.note, readStartedAt);
+  if (!open) {
+    return undefined;
+  }
   const isOwnRecipient = read.note.content?.recipientVat === intent.account.vat;
   const mustWait =
     open.state === 'sending' ||

@@ -155,6 +155,14 @@ test('a clock that is set back does not hide an unconfirmed transfer', async () 
   expect(await submitIntent(transfer)).toEqual({ kind: 'blocked' });
 });
 
+test("another phone's matching event does not end the check period for a transfer", async () => {
+  failNextPost({ kind: 'recordedLate', delayMs: 30_000 });
+  await submitIntent();
+  const { mark } = simulator.registerTransfer(note, phone.companies.issuer);
+  const transfer = { request: { ...START_REQUEST, action: 'transfer' }, seenMovementIds: [mark] };
+  expect(await submitIntent(transfer)).toEqual({ kind: 'blocked' });
+});
+
 describe('a stale status', () => {
   test('does not let a start that was already in the history be sent again', async () => {
     const serveStaleStatus = await captureStatus();
