@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE, radius } from '../theme/metrics';
 import type { Palette } from '../theme/palette';
 import { useThemedStyles } from '../theme/usePalette';
@@ -19,6 +19,12 @@ interface FieldFrameProps extends FieldMessages {
 }
 
 export function FieldMessage({ error, warning, hint }: FieldMessages): ReactElement | null {
+  useEffect(() => {
+    if (error) {
+      AccessibilityInfo.announceForAccessibility(error);
+    }
+  }, [error]);
+
   if (error ?? warning) {
     return (
       <ThemedText role="alert" variant="caption" tone={error ? 'red' : 'amber'}>

@@ -1,5 +1,5 @@
 import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import type { IconName } from '../theme/noteAppearance';
 import type { ColorName, Tone } from '../theme/palette';
 import { usePalette } from '../theme/usePalette';
@@ -13,7 +13,12 @@ interface IconProps {
 }
 
 /** Icons only decorate: the control or text beside one carries the label. */
-export function Icon({ name, size = 20, color = 'textSecondary', tone }: IconProps): ReactElement {
+export const Icon = memo(function RenderIcon({
+  name,
+  size = 20,
+  color = 'textSecondary',
+  tone,
+}: IconProps): ReactElement {
   const palette = usePalette();
   return (
     <MaterialDesignIcons
@@ -23,4 +28,4 @@ export function Icon({ name, size = 20, color = 'textSecondary', tone }: IconPro
       color={tone ? palette.tones[tone].text : palette[color]}
     />
   );
-}
+});

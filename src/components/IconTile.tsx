@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { IconName } from '../theme/noteAppearance';
 import type { Tone } from '../theme/palette';
@@ -12,7 +12,11 @@ interface IconTileProps {
   tone?: Tone;
 }
 
-export function IconTile({ icon, size = 28, tone }: IconTileProps): ReactElement {
+export const IconTile = memo(function RenderIconTile({
+  icon,
+  size = 28,
+  tone,
+}: IconTileProps): ReactElement {
   const palette = usePalette();
   const shape = {
     width: size,
@@ -25,7 +29,7 @@ export function IconTile({ icon, size = 28, tone }: IconTileProps): ReactElement
       <Icon name={icon} size={Math.round(size * 0.56)} color="onPrimaryContainer" tone={tone} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tile: { alignItems: 'center', justifyContent: 'center' },

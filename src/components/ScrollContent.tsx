@@ -23,6 +23,7 @@ const FIELD_MARGIN = 40;
 
 export interface ScrollContentHandle {
   scrollToTop(): void;
+  scrollToEnd(): void;
 }
 
 interface ScrollContentProps extends Pick<
@@ -40,7 +41,10 @@ export function ScrollContent({ ref, children, ...scrollProps }: ScrollContentPr
   const contentRef = useRef<View>(null);
   const viewport = useRef({ top: 0, height: 0 });
 
-  useImperativeHandle(ref, () => ({ scrollToTop: () => scrollRef.current?.scrollTo({ y: 0 }) }));
+  useImperativeHandle(ref, () => ({
+    scrollToTop: () => scrollRef.current?.scrollTo({ y: 0 }),
+    scrollToEnd: () => scrollRef.current?.scrollToEnd(),
+  }));
 
   function revealFocusedField(): void {
     if (!Keyboard.isVisible() || !contentRef.current) {

@@ -24,7 +24,7 @@ export function useDiscardPrompt(hasChanges: boolean): () => void {
       cancelLabel: t('common.discard.cancel'),
     });
     // The form can close itself while the dialog is open. The action would then close another screen.
-    if (isConfirmed && !isLeaveAllowed.current) {
+    if (isConfirmed && navigation.isFocused()) {
       navigation.dispatch(data.action);
     }
   });

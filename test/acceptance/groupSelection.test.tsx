@@ -53,6 +53,19 @@ describe('the rows', () => {
     expect(screen.getByRole('button', { name: 'Start 6 notes' })).toBeEnabled();
   });
 
+  test('wait for the end of a rate limit before more statuses are read', async () => {
+    const phone = await createDriverPhone();
+    const fault = { kind: 'httpError', status: 429, retryAfterSeconds: 30 };
+    phone.simulator.addFault(fault, { call: 'status', count: 4 });
+    await openGroup(phone, addNotes(phone, 10));
+
+    await advanceTime(25_000);
+    expect(phone.simulator.getRequests('status')).toHaveLength(4);
+
+    await advanceTime(10_000);
+    expect(screen.getByText('10 of 10 selected')).toBeOnTheScreen();
+  });
+
   test('say why a note cannot be started', async () => {
     const phone = await createDriverPhone();
     const [startedNote] = addStartedNotes(phone, 1);

@@ -230,15 +230,15 @@ describe('when another phone acted first', () => {
     expect(getHeading('In transit')).toBeOnTheScreen();
   });
 
-  test('a transfer stops at every tap until the user has seen the new event', async () => {
+  test('a transfer cannot be sent until the user has seen the new event', async () => {
     const phone = await openNote({ prepare: startAs('issuer') });
     await tap('Transfer');
     await fillField('Vehicle plate', 'HKT3056');
     phone.simulator.registerTransfer(phone.note, issuer, { vehicleNumber: 'HKT3056' });
 
     await tap('Declare transfer');
-    await tap('Declare transfer');
 
+    expect(screen.queryByRole('button', { name: 'Declare transfer' })).toBeNull();
     expect(getSentCount(phone)).toBe(0);
   });
 

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { collectUrl } from '../../src/services/storage/batchWork';
 import {
   addNotes,
@@ -7,6 +8,7 @@ import {
   getEventCounts,
   getPostedMarks,
 } from '../support/batchActions';
+import { pressAndroidBack } from '../support/systemEvents';
 import { showCodes, tap, tapInOverlay } from '../support/userActions';
 
 async function collectLoad(phone, urls) {
@@ -183,4 +185,15 @@ describe('a note reached by AADE’s code and by its provider’s', () => {
 
     expect(getPostedMarks(phone)).toEqual([note.mark]);
   });
+});
+
+test("Android's Back leaves the mode and keeps the codes", async () => {
+  const platformOs = jest.replaceProperty(Platform, 'OS', 'android');
+  const phone = await createDriverPhone();
+  await collectLoad(phone, getUrls(addNotes(phone, 1)));
+
+  await pressAndroidBack();
+  platformOs.restore();
+
+  expect(screen.getByRole('button', { name: 'Scan several (1)' })).toBeOnTheScreen();
 });

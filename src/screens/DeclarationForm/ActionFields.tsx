@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
 import { VehicleFormCard } from '../../components/VehicleFormCard';
@@ -23,7 +23,7 @@ interface ActionFieldsProps {
 }
 
 /** The cards of the form that belong to `action`. */
-export function ActionFields({
+export const ActionFields = memo(function RenderActionFields({
   action,
   form,
   account,
@@ -75,4 +75,4 @@ export function ActionFields({
         </>
       );
   }
-}
+});

@@ -1,4 +1,4 @@
-import { useRef, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LoadingCard } from '../../components/LoadingCard';
 import { ScreenLayout } from '../../components/ScreenLayout';
@@ -8,7 +8,7 @@ import { useNote } from '../../hooks/useNote';
 import { useRecord } from '../../hooks/useRecord';
 import type { ScreenProps } from '../../navigation/routes';
 import { records } from '../../services/storage/records';
-import { DeclarationFormView } from './DeclarationFormView';
+import { DeclarationFormView, type FormSource } from './DeclarationFormView';
 
 /** Waits for the stored data from which the form takes its defaults. */
 export function DeclarationFormScreen({
@@ -18,11 +18,13 @@ export function DeclarationFormScreen({
   const account = useAccount(params.accountId);
   const live = useNote(account, params.locator);
   const defaults = useRecord(records.defaults(account.id));
-  // A note's record moves when its MARK becomes known. The form must not lose its input then.
-  const loadedNote = useRef<typeof live.note>(undefined);
-  loadedNote.current = (live.isLoading ? undefined : live.note) ?? loadedNote.current;
+  // What arrives while the form is open changes neither its fields nor its values.
+  const [source, setSource] = useState<FormSource>();
+  if (!source && live.note && !live.isLoading && defaults) {
+    setSource({ note: live.note, recentVehicles: defaults.recentVehicles });
+  }
 
-  if (!loadedNote.current || !defaults) {
+  if (!source) {
     return (
       <ScreenLayout title={t(`action.${params.action}`)}>
         <ScrollContent>
@@ -31,13 +33,5 @@ export function DeclarationFormScreen({
       </ScreenLayout>
     );
   }
-  return (
-    <DeclarationFormView
-      params={params}
-      account={account}
-      note={loadedNote.current}
-      live={live}
-      recentVehicles={defaults.recentVehicles}
-    />
-  );
+  return <DeclarationFormView params={params} account={account} live={live} {...source} />;
 }

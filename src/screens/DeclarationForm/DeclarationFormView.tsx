@@ -1,7 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActionBar } from '../../components/ActionBar';
+import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { OpenDeclarationCard } from '../../components/OpenDeclarationCard';
 import { ScreenLayout } from '../../components/ScreenLayout';
@@ -23,12 +25,16 @@ import { ActionFields } from './ActionFields';
 import { SubmitButton } from './SubmitButton';
 import { useSubmission } from './useSubmission';
 
-interface DeclarationFormViewProps {
+/** The stored data as it was when the form opened. */
+export interface FormSource {
+  note: StoredNote;
+  recentVehicles: Vehicle[];
+}
+
+interface DeclarationFormViewProps extends FormSource {
   params: StackRoutes['DeclarationForm'];
   account: Account;
-  note: StoredNote;
   live: LiveNote;
-  recentVehicles: Vehicle[];
 }
 
 export function DeclarationFormView({
@@ -39,9 +45,9 @@ export function DeclarationFormView({
   recentVehicles,
 }: DeclarationFormViewProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { action, role, seenMovementIds } = params;
   const { openDeclaration } = live;
-  // Content that arrives while the form is open changes neither its lines nor its values.
   const [{ lines, defaultValues }] = useState(() => {
     const decimalSeparator = t('format.decimalSeparator');
     const defaults = getDefaultValues({
@@ -61,28 +67,52 @@ export function DeclarationFormView({
     };
   });
   const form = useDeclarationForm(action, defaultValues, lines);
-  const { isSending, notice, submitForm } = useSubmission(params, account, live, form);
+  const { isSending, hasNoteChanged, notice, submitForm } = useSubmission(
+    params,
+    account,
+    live,
+    form,
+  );
   const scrollRef = useRef<ScrollContentHandle>(null);
   const shownDeclaration = isSending ? undefined : openDeclaration;
 
   useEffect(() => scrollRef.current?.scrollToTop(), [notice, shownDeclaration?.id]);
+
+  // The form focuses the first invalid text field. Package errors have none, and come last.
+  const { errors, submitCount } = form.formState;
+  const hasOnlyPackageError = Object.keys(errors).join() === 'packages';
+  useEffect(() => {
+    if (hasOnlyPackageError) {
+      scrollRef.current?.scrollToEnd();
+    }
+  }, [hasOnlyPackageError, submitCount]);
 
   return (
     <ScreenLayout
       title={t(action === 'reject' ? 'declaration.rejectTitle' : `action.${action}`)}
       caption={describeNoteAndParty(note, account.vat) ?? account.label}
       footer={
-        <ActionBar declaringAccount={account}>
-          <SubmitButton
-            action={action}
-            form={form}
-            lines={lines}
-            isOwnRecipient={note.content?.recipientVat === account.vat}
-            openDeclaration={shownDeclaration}
-            isSending={isSending}
-            onPress={submitForm}
-          />
-        </ActionBar>
+        hasNoteChanged ? (
+          <ActionBar>
+            <Button
+              label={t('declaration.viewNote')}
+              icon="arrow-left"
+              onPress={navigation.goBack}
+            />
+          </ActionBar>
+        ) : (
+          <ActionBar declaringAccount={account}>
+            <SubmitButton
+              action={action}
+              form={form}
+              lines={lines}
+              isOwnRecipient={note.content?.recipientVat === account.vat}
+              openDeclaration={shownDeclaration}
+              isSending={isSending}
+              onPress={submitForm}
+            />
+          </ActionBar>
+        )
       }
     >
       <ScrollContent ref={scrollRef}>

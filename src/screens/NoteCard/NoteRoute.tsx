@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Copyable } from '../../components/Copyable';
@@ -59,7 +59,11 @@ function RouteStop({ role, name, address, vat }: RouteStopProps): ReactElement {
 }
 
 /** From the issuer's loading address to the recipient's delivery address. */
-export function NoteRoute({ content }: { content: NoteContent }): ReactElement {
+export const NoteRoute = memo(function RenderNoteRoute({
+  content,
+}: {
+  content: NoteContent;
+}): ReactElement {
   return (
     <View>
       <RouteStop
@@ -76,7 +80,7 @@ export function NoteRoute({ content }: { content: NoteContent }): ReactElement {
       />
     </View>
   );
-}
+});
 
 const createStyles = (palette: Palette) =>
   StyleSheet.create({

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ThemedText } from '../../components/ThemedText';
@@ -9,7 +9,11 @@ import { STATUS_APPEARANCE } from '../../theme/noteAppearance';
 import { usePalette } from '../../theme/usePalette';
 
 /** A picture of the status and history that the card also gives in words, at any text size. */
-export function StatusTrack({ state }: { state: NoteState }): ReactElement | null {
+export const StatusTrack = memo(function RenderStatusTrack({
+  state,
+}: {
+  state: NoteState;
+}): ReactElement | null {
   const { t } = useTranslation();
   const palette = usePalette();
   const track = getProgressTrack(state);
@@ -44,7 +48,7 @@ export function StatusTrack({ state }: { state: NoteState }): ReactElement | nul
       })}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', gap: spacing.xs },

@@ -14,6 +14,14 @@ import type { NoteViewProps } from './NoteViewProps';
 export function UnreadNoteView({ account, live }: NoteViewProps): ReactElement {
   const { t } = useTranslation();
   const failure = live.read?.failure;
+  if (live.isLoading && !failure) {
+    // Storage answers within a frame or two, and a stored note must not flash as a skeleton.
+    return (
+      <ScreenLayout title={t('note.title')} caption={account.label}>
+        {null}
+      </ScreenLayout>
+    );
+  }
   const isKept = failure !== undefined && isTransientFailure(failure);
   return (
     <ScreenLayout

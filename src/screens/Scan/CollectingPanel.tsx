@@ -1,7 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { IconTile } from '../../components/IconTile';
@@ -29,6 +29,18 @@ export function CollectingPanel({
   const { store } = useAppCore();
   const navigation = useNavigation();
   const { askConfirmation } = useOverlays();
+
+  // Android's Back leaves this mode before it leaves the app.
+  useFocusEffect(() => {
+    if (Platform.OS !== 'android') {
+      return undefined;
+    }
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onClose();
+      return true;
+    });
+    return () => subscription.remove();
+  });
 
   async function clearCodes(): Promise<void> {
     const isConfirmed = await askConfirmation({
