@@ -3,7 +3,7 @@ import { parseScannedCode, type ScannedCode } from './links/parseScannedCode';
 
 export const READ_LOCK_MS = 2000;
 /** A code that the camera has not seen for this long has left the frame. */
-export const OUT_OF_FRAME_MS = 1500;
+const OUT_OF_FRAME_MS = 1500;
 
 /** When a paper prints several codes, the first kind in this list is read. */
 const KIND_PRIORITY: Array<ScannedCode['kind']> = [
@@ -23,7 +23,7 @@ export class CodeGate {
 
   constructor(private readonly environment: Environment) {}
 
-  /** Returns the code to handle, if the frame holds one that is new and no lock is in force. */
+  /** Returns the code to handle, if the frame holds one that is new and reads are not locked. */
   readFrame(texts: string[], now: number, isPaused: boolean): ScannedCode | undefined {
     this.removeExpiredTexts(now);
     for (const text of texts) {
@@ -40,13 +40,13 @@ export class CodeGate {
         (first, second) =>
           KIND_PRIORITY.indexOf(first.code.kind) - KIND_PRIORITY.indexOf(second.code.kind),
       );
-    // Codes of a lesser kind are on the same paper. Another of the same kind is another note.
-    const bestKind = codes[0]?.code.kind;
+    // Codes of a lower priority are on the same paper. Another of the same kind is another note.
+    const preferredKind = codes[0]?.code.kind;
     const chosen = codes.find(
-      ({ text, code }) => code.kind === bestKind && !this.handledTexts.has(text),
+      ({ text, code }) => code.kind === preferredKind && !this.handledTexts.has(text),
     );
     for (const entry of codes) {
-      if (entry === chosen || entry.code.kind !== bestKind) {
+      if (entry === chosen || entry.code.kind !== preferredKind) {
         this.handledTexts.set(entry.text, now);
       }
     }
@@ -63,7 +63,7 @@ export class CodeGate {
     this.handledTexts.clear();
   }
 
-  /** Forgets the codes that have left the frame. Call it when the camera stops. */
+  /** Removes the codes that have left the frame. Call it when the camera stops. */
   removeExpiredTexts(now: number): void {
     for (const [text, seenAt] of this.handledTexts) {
       if (now - seenAt > OUT_OF_FRAME_MS) {

@@ -4,7 +4,7 @@ import type { Action } from './movement';
 import type { NoteContent, NoteState } from './note';
 import type { StoredNote } from './storedNote';
 
-/** The actions that move a note forward, most urgent first. Transfer and reject never lead. */
+/** The actions that advance a note, in order of priority. Transfer and reject are secondary. */
 export const MAIN_ACTIONS = [
   'delivery',
   'receiptConfirm',
@@ -62,7 +62,7 @@ function getRecipientActions(state: NoteState, content?: NoteContent): Action[] 
   }
 }
 
-/** What AADE lets the company with `vat` declare in `role`. A list from the platform wins. */
+/** What AADE lets the company with `vat` declare in `role`. A list from the platform has priority. */
 export function getAllowedActions(
   { state, content }: StoredNote,
   role: Role,

@@ -1,5 +1,5 @@
 import { findMainAction, getAllowedActions } from './allowedActions';
-import type { Declaration } from './declaration';
+import { findLatestUnrefused, type Declaration } from './declaration';
 import type { DeliveryRequest, TransportRequest } from './declarationRequest';
 import type { Failure } from './failure';
 import { getKnownRoles } from './roles';
@@ -97,7 +97,7 @@ export function getBatchResult(
   if (accepted) {
     return { state: 'accepted', declaration: accepted };
   }
-  const unanswered = ownDeclarations.filter(({ state }) => state !== 'refused').at(-1);
+  const unanswered = findLatestUnrefused(ownDeclarations);
   if (unanswered && now < unanswered.checkUntil) {
     return { state: 'checking', declaration: unanswered };
   }
@@ -109,14 +109,14 @@ export function getBatchResult(
   return cause ? { state: 'failed', cause } : { state: 'pending' };
 }
 
-/** A note that has changed needs a look at its card, so "Retry failed" leaves it out. */
+/** A note that has changed must be reviewed on its card, so "Retry failed" leaves it out. */
 export function isRetryable(result: BatchResult): boolean {
   return (
     result.state === 'notRecorded' || (result.state === 'failed' && result.cause.kind !== 'changed')
   );
 }
 
-/** Whether `failure` would hit every following note too. */
+/** Whether `failure` would also occur for every following note. */
 export function stopsBatchRun({ kind }: Failure): boolean {
   return ['offline', 'unauthorized', 'keyUnreadable', 'rateLimited', 'storageFailed'].includes(
     kind,

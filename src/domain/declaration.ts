@@ -9,7 +9,7 @@ import type { StoredNote } from './storedNote';
 export const CHECK_PERIOD_MS = 60_000;
 export const CHECK_INTERVAL_MS = 10_000;
 
-const JUST_RECORDED_MS = 10 * 60_000;
+const RECENT_DECLARATION_MS = 10 * 60_000;
 
 export const DECLARATION_STATES = ['sending', 'accepted', 'refused', 'unconfirmed'] as const;
 export type DeclarationState = (typeof DECLARATION_STATES)[number];
@@ -57,27 +57,31 @@ export interface HiddenStart {
   sentAt: number;
 }
 
+export function findLatestUnrefused(declarations: Declaration[]): Declaration | undefined {
+  return declarations.filter(({ state }) => state !== 'refused').at(-1);
+}
+
 /**
  * The declaration that may have been recorded but is not in the note's history. Once its check
- * period is over, it stops mattering as soon as the note moves on without it.
+ * period is over, any new event on the note closes it.
  */
 export function findOpenDeclaration(
   declarations: Declaration[],
   note: StoredNote,
   now: number,
 ): Declaration | undefined {
-  const latest = declarations.filter(declaration => declaration.state !== 'refused').at(-1);
+  const latest = findLatestUnrefused(declarations);
   const movements = note.state?.movements ?? [];
   // A stale response can lack the event that an earlier read has shown.
   if (!latest || movements.some(({ id }) => id === latest.movementId)) {
     return undefined;
   }
-  const hasMovedOn = movements.some(({ id }) => !latest.knownMovementIds.includes(id));
-  return now >= latest.checkUntil && hasMovedOn ? undefined : latest;
+  const hasNewMovement = movements.some(({ id }) => !latest.knownMovementIds.includes(id));
+  return now >= latest.checkUntil && hasNewMovement ? undefined : latest;
 }
 
 /**
- * Whether `action` must wait out the check period of `open`. AADE refuses a repeat of most calls,
+ * Whether `action` must wait for the end of the check period of `open`. AADE refuses a repeat of most calls,
  * but it gives a transport call whatever meaning the status has on arrival, and it can read a
  * second delivery by a recipient that carries its own goods as a receipt.
  */
@@ -113,7 +117,7 @@ export function repeatsAcceptedTransport(open: Declaration, request: Declaration
  * Without a MARK from AADE's response, the matching event can be another phone's.
  */
 export function canTransportStillArrive(declarations: Declaration[], now: number): boolean {
-  const latest = declarations.filter(({ state }) => state !== 'refused').at(-1);
+  const latest = findLatestUnrefused(declarations);
   return (
     latest?.state === 'accepted' &&
     latest.eventMark === undefined &&
@@ -134,9 +138,9 @@ export function findJustRecordedMovement(
   now: number,
 ): Movement | undefined {
   const [movement] = movements;
-  const declaration = declarations.filter(({ state }) => state !== 'refused').at(-1);
+  const declaration = findLatestUnrefused(declarations);
   const isOwn = declaration !== undefined && declaration.movementId === movement?.id;
-  return isOwn && now - declaration.sentAt < JUST_RECORDED_MS ? movement : undefined;
+  return isOwn && now - declaration.sentAt < RECENT_DECLARATION_MS ? movement : undefined;
 }
 
 export function findLocalDetails(

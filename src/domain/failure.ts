@@ -3,7 +3,7 @@ export type Failure =
   /** The request or its response was lost: offline, DNS, TLS or a dropped connection. */
   | { kind: 'offline' }
   | { kind: 'timeout' }
-  /** HTTP 401 or 403. On a status read it does not tell a wrong key from a wrong company. */
+  /** HTTP 401 or 403. On a status read it can mean a wrong key or a wrong company. */
   | { kind: 'unauthorized' }
   /** AADE hides the note from this company. */
   | { kind: 'notParty' }
@@ -14,7 +14,7 @@ export type Failure =
   /** Another 5xx, or a body that is empty, truncated or not the expected document. */
   | { kind: 'invalidResponse'; detail: string }
   | { kind: 'responseTooLarge' }
-  /** AADE validated the request and turned it down. Nothing was recorded. */
+  /** AADE validated the request and refused it. Nothing was recorded. */
   | { kind: 'refused'; code?: string; message: string }
   /** AADE reported an error of its own, or HTTP 400 with text. A POST may have been recorded. */
   | { kind: 'platformError'; code?: string; message: string }
@@ -51,4 +51,9 @@ export function isTransientFailure({ kind }: Failure): boolean {
 /** Whether the user has to enter the account's key again. */
 export function isKeyFailure({ kind }: Failure): boolean {
   return kind === 'unauthorized' || kind === 'keyUnreadable';
+}
+
+/** Whether a status read shows that its reference is not a delivery note that AADE knows. */
+export function isNoNoteFailure({ kind }: Failure): boolean {
+  return kind === 'unknownQr' || kind === 'refused';
 }

@@ -18,8 +18,8 @@ export interface ProgressTrack {
   currentStep: TrackStep;
 }
 
-/** The latest event that sent the goods back, if there is one. */
-function findSetback({ status, movements }: NoteState): TrackStep | undefined {
+/** The rejection or incomplete delivery that makes the goods return, if there is one. */
+function findReturnCause({ status, movements }: NoteState): TrackStep | undefined {
   if (status === 'partiallyDelivered' || status === 'deliveryFailed' || status === 'rejected') {
     return status;
   }
@@ -38,12 +38,12 @@ function getPath(state: NoteState): TrackStep[] {
   if (status === 'cancelled') {
     return ['issued', 'cancelled'];
   }
-  const setback = findSetback(state);
+  const returnCause = findReturnCause(state);
   if (status === 'received' || status === 'completed') {
-    return ['issued', 'inTransit', setback ?? 'delivered', status];
+    return ['issued', 'inTransit', returnCause ?? 'delivered', status];
   }
-  if (setback) {
-    return ['issued', 'inTransit', setback, 'return'];
+  if (returnCause) {
+    return ['issued', 'inTransit', returnCause, 'return'];
   }
   return status === 'returning' || status === 'returned'
     ? ['issued', 'inTransit', 'return']

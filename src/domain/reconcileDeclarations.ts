@@ -59,10 +59,10 @@ const matchByRequest: Matcher = ({ knownMovementIds, request }, candidates) =>
 const matchIfAccepted: Matcher = (declaration, candidates) =>
   declaration.state === 'accepted' ? matchByRequest(declaration, candidates) : undefined;
 
-/** Strongest evidence first, so that no unconfirmed declaration takes an accepted one's event. */
+/** Most reliable first, so that no unconfirmed declaration takes an accepted one's event. */
 const MATCHERS = [matchByMark, matchIfAccepted, matchByRequest];
 
-/** Event ids by declaration id. An event has one declaration, and the latest chooses first. */
+/** Event ids by declaration id. An event has one declaration, and the latest has priority. */
 function assignMovements(declarations: Declaration[], movements: Movement[]): Map<string, string> {
   const movementIds = new Map<string, string>();
   const claimedIds = new Set(declarations.map(declaration => declaration.movementId));

@@ -49,7 +49,7 @@ export function findActingRole(note: StoredNote, vat: string): Role | undefined 
   );
 }
 
-/** The role that the card opens with. `lastRole` serves when the note proves none. */
+/** The role that the card opens with. `lastRole` applies when the note proves none. */
 export function getPresetRole(note: StoredNote, vat: string, lastRole?: Role): Role {
   return findActingRole(note, vat) ?? getKnownRoles(note, vat)[0] ?? lastRole ?? 'carrier';
 }

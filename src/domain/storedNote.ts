@@ -1,7 +1,7 @@
-import { getUrlKey } from './links/urlKey';
+import { getUrlKey, removeDuplicateUrls } from './links/urlKey';
 import type { NoteContent, NoteReference, NoteState } from './note';
 
-/** What the user has in hand to reach a note: a scanned link, or a MARK. */
+/** The user's input that identifies a note: a scanned link, or a MARK. */
 export type NoteLocator = { url: string } | { mark: string; issuerVat?: string };
 
 /** Everything that one account knows about one note. Times are in epoch milliseconds. */
@@ -51,14 +51,14 @@ export function createStoredNote(locator: NoteLocator, scannedAt: number): Store
     : { ...locator, scannedUrls: [], scannedAt };
 }
 
-/** Joins two records of one note. Where both have a value, that of `newer` wins. */
+/** Joins two records of one note. Where both have a value, that of `newer` is kept. */
 export function mergeNotes(older: StoredNote, newer: Partial<StoredNote>): StoredNote {
   const definedEntries = Object.entries(newer).filter(([, value]) => value !== undefined);
   const urls = [...older.scannedUrls, ...(newer.scannedUrls ?? [])];
   return {
     ...older,
     ...Object.fromEntries(definedEntries),
-    scannedUrls: [...new Map(urls.map(url => [getUrlKey(url), url])).values()],
+    scannedUrls: removeDuplicateUrls(urls),
   };
 }
 

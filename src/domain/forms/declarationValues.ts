@@ -24,7 +24,7 @@ export interface DeclarationValues {
   packages: PackageInput[];
   outcome: Outcome;
   isRecipientAbsent: boolean;
-  /** One for each of the context's `lines`. */
+  /** One for each line that `getMeasuredLines` returns. */
   lineQuantities: string[];
   reason: string;
 }

@@ -4,7 +4,7 @@ import { cleanText } from './text';
 export const MAX_PACKAGE_COUNT = 999_999;
 
 /** One separator before exactly three digits can mark thousands or decimals. */
-const TWO_READINGS = /^[1-9]\d{0,2}[.,]\d{3}$/;
+const AMBIGUOUS_NUMBER = /^[1-9]\d{0,2}[.,]\d{3}$/;
 
 function toDecimalText(text: string): string | undefined {
   if (/^(\d+[.,]?\d*|[.,]\d+)$/.test(text)) {
@@ -28,7 +28,10 @@ function toDecimalText(text: string): string | undefined {
  */
 export function parseQuantity(input: string, maximum: number): ParseResult<number> {
   const text = cleanText(input);
-  if (TWO_READINGS.test(text) && (text.includes('.') || Number(text.replace(',', '')) <= maximum)) {
+  if (
+    AMBIGUOUS_NUMBER.test(text) &&
+    (text.includes('.') || Number(text.replace(',', '')) <= maximum)
+  ) {
     return { error: 'quantityAmbiguous' };
   }
   const decimalText = toDecimalText(text);
@@ -42,7 +45,7 @@ export function parseQuantity(input: string, maximum: number): ParseResult<numbe
 /** Writes `quantity` so that `parseQuantity` reads the same value back. */
 export function formatQuantityInput(quantity: number, decimalSeparator: string): string {
   const text = String(quantity).includes('e') ? quantity.toFixed(12) : String(quantity);
-  return (TWO_READINGS.test(text) ? `${text}0` : text).replace('.', decimalSeparator);
+  return (AMBIGUOUS_NUMBER.test(text) ? `${text}0` : text).replace('.', decimalSeparator);
 }
 
 /** An empty count is 0. */

@@ -58,9 +58,9 @@ function isHomePage(url: string): boolean {
   return parts !== undefined && parts.path.length <= 1 && parts.query === '';
 }
 
-/** A recognised link wins over the other links of a message. Between equals it never guesses. */
+/** Prefers a recognised link to the others in a message. Several of equal priority are invalid. */
 function selectCode(codes: ScannedCode[]): ScannedCode {
-  const recognisedCodes = codes.filter(
+  const recognizedCodes = codes.filter(
     code => code.kind === 'note' || code.kind === 'group' || code.kind === 'provider',
   );
   const otherEnvironmentCode = codes.find(
@@ -68,7 +68,7 @@ function selectCode(codes: ScannedCode[]): ScannedCode {
   );
   const unknownCodes = codes.filter(code => code.kind === 'unknownLink');
   return (
-    getOnlyCode(recognisedCodes) ??
+    getOnlyCode(recognizedCodes) ??
     otherEnvironmentCode ??
     getOnlyCode(unknownCodes) ?? { kind: 'invalid', cause: 'notALink' }
   );

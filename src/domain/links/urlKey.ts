@@ -4,3 +4,8 @@ import { decodePercent, lowerCaseOrigin } from './url';
 export function getUrlKey(url: string): string {
   return decodePercent(lowerCaseOrigin(url));
 }
+
+/** Keeps one spelling of each link, in the order of first occurrence. */
+export function removeDuplicateUrls(urls: string[]): string[] {
+  return [...new Map(urls.map(url => [getUrlKey(url), url])).values()];
+}

@@ -5,7 +5,7 @@ import { queryKeys } from '../queryKeys';
 
 const KEY_CHECK_INTERVAL_MS = 5 * 60_000;
 
-/** Tells a wrong key from a note of another company. It spends a document call, so it is cached. */
+/** Distinguishes a wrong key from another company's note. Cached, because it makes a document call. */
 export function isKeyRefused(core: AppCore, account: Account): Promise<boolean> {
   return core.queryClient.fetchQuery({
     queryKey: queryKeys.keyCheck(account.id, account.keyRef),

@@ -3,8 +3,8 @@ import { changesCredentials, type AccountFormValues } from '../../domain/forms/a
 import type { AppCore } from '../AppCore';
 
 /**
- * "Test and save": nothing is saved unless AADE accepts the credentials, or if `signal` aborts
- * before it answers. A rename is not tested.
+ * "Test and save": saves the account only if AADE accepts the credentials and `signal` has not
+ * aborted by then. A rename is saved without verification.
  */
 export async function saveAccountForm(
   { accounts, platform }: AppCore,

@@ -37,8 +37,8 @@ function checkNote(intent: DeclarationIntent, { note, isHidden }: NoteRead): Not
   const { account, role, request, seenMovementIds } = intent;
   if (isHidden) {
     // Only "Take these goods" may be sent unread, and only for a note that was never readable.
-    const isBlindStart = request.action === 'start' && !seenMovementIds && !note.state;
-    return isBlindStart && note.qrUrl
+    const isUnreadStart = request.action === 'start' && !seenMovementIds && !note.state;
+    return isUnreadStart && note.qrUrl
       ? undefined
       : { kind: 'failed', failure: { kind: 'notParty' } };
   }
@@ -78,6 +78,6 @@ export function checkIntent(
     open.state === 'sending' ||
     repeatsAcceptedTransport(open, intent.request) ||
     (readStartedAt < open.checkUntil && conflictsWithOpenDeclaration(open, action, isOwnRecipient));
-  const lacksWarning = needsResendWarning(open, action) && intent.resendOfId !== open.id;
-  return mustWait || lacksWarning ? { kind: 'blocked' } : undefined;
+  const isWarningMissing = needsResendWarning(open, action) && intent.resendOfId !== open.id;
+  return mustWait || isWarningMissing ? { kind: 'blocked' } : undefined;
 }

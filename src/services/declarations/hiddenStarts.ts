@@ -18,7 +18,7 @@ function canFollowRead(declaration: Declaration, readStartedAt: number): boolean
 
 /**
  * A paper can print AADE's code and a provider's, and while AADE hides the note nothing shows that
- * they are one. So an unsettled start of a hidden note holds back hidden notes on other hosts.
+ * they are one. So an unsettled start of a hidden note blocks hidden notes on other hosts.
  */
 export async function hasUnsettledHiddenStart(
   core: AppCore,
@@ -37,7 +37,7 @@ export async function hasUnsettledHiddenStart(
   return false;
 }
 
-/** Resolves once the start is on disk, where it outlives an app kill. Hold `runExclusive`. */
+/** Resolves once the start is on disk, where it outlives an app kill. Call it inside `runExclusive`. */
 export async function commitHiddenStart(
   core: AppCore,
   account: Account,

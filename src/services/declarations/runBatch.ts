@@ -95,7 +95,7 @@ async function declareTargets(
 }
 
 /**
- * Declares `targets` of the account's saved run one after another. It goes on when its screen
+ * Declares `targets` of the account's saved run one after another. It continues when its screen
  * closes, and does nothing while the account has a run in progress.
  */
 export async function runBatch(

@@ -5,7 +5,7 @@ import { getLocatorId, getNoteReference, type StoredNote } from '../../domain/st
 import type { AppCore } from '../AppCore';
 import { readNote } from '../notes/readNote';
 import { REQUEST_TIMEOUT_MS, type Credentials } from '../platform/PlatformClient';
-import { rememberDeclaration } from '../storage/accountDefaults';
+import { saveDeclarationDefaults } from '../storage/accountDefaults';
 import { checkIntent, type DeclarationIntent, type NotSent } from './checkIntent';
 import { commitHiddenStart, hasUnsettledHiddenStart } from './hiddenStarts';
 import { reconcileNote } from './reconcileNote';
@@ -36,7 +36,7 @@ function createDeclaration(
     state: 'sending',
     // Declarations are ordered by `sentAt`, and the phone's clock can be set back.
     sentAt: Math.max(now, previous?.sentAt ?? 0),
-    // This value serves after an app kill, when nothing tells how long the request ran.
+    // This value applies after an app kill, when the duration of the request is unknown.
     checkUntil: now + REQUEST_TIMEOUT_MS + CHECK_PERIOD_MS,
     knownMovementIds: note.state?.movements.map(movement => movement.id) ?? [],
   };
@@ -94,7 +94,7 @@ async function sendDeclaration(
   return { ...declaration, ...result, checkUntil: Date.now() + CHECK_PERIOD_MS };
 }
 
-/** Storage errors are dropped here: they must not hide AADE's answer, and a later read repairs. */
+/** Ignores storage errors: they must not hide AADE's response, and a later read reconciles. */
 async function saveResult(
   core: AppCore,
   { account, locator }: DeclarationIntent,
@@ -113,12 +113,15 @@ async function saveResult(
   core.declarations.inFlightIds.delete(settled.id);
   await reconcileNote(core, account, locator).catch(() => undefined);
   if (settled.state !== 'refused') {
-    await rememberDeclaration(core.store, account.id, settled.role, settled.request);
+    await saveDeclarationDefaults(core.store, account.id, settled.role, settled.request);
   }
 }
 
 /** Marks the note in the lists while its declaration has no answer, after an app kill too. */
-async function flagNote(core: AppCore, { account, locator }: DeclarationIntent): Promise<void> {
+async function markNoteUnconfirmed(
+  core: AppCore,
+  { account, locator }: DeclarationIntent,
+): Promise<void> {
   await core.notes
     .updateNote(account, locator, () => ({ isUnconfirmed: true }))
     .catch(() => undefined);
@@ -147,7 +150,7 @@ export async function submitDeclaration(
     }
     const [declaration] = await Promise.all([
       sendDeclaration(core, prepared),
-      flagNote(core, intent),
+      markNoteUnconfirmed(core, intent),
     ]);
     await saveResult(core, intent, declaration);
     return { kind: 'sent', declaration };

@@ -1,10 +1,11 @@
 import type { Account } from '../../domain/account';
+import { isNoNoteFailure } from '../../domain/failure';
 import type { AppCore } from '../AppCore';
 import { markNoteScanned, restartNoteRead } from './noteReadQuery';
 
 /**
  * Asks AADE about an https link of no listed provider. The link's own host is never contacted. When
- * AADE gives no verdict, the link is kept as `unread`, since more providers exist than are listed.
+ * the read fails for another cause, the link is kept as `unread`, since more providers exist than are listed.
  */
 export async function checkUnknownLink(
   core: AppCore,
@@ -12,7 +13,7 @@ export async function checkUnknownLink(
   url: string,
 ): Promise<'note' | 'notANote' | 'unread'> {
   const { failure } = await restartNoteRead(core, account, { url });
-  if (failure?.kind === 'unknownQr' || failure?.kind === 'refused') {
+  if (failure && isNoNoteFailure(failure)) {
     return 'notANote';
   }
   markNoteScanned(core, account, { url });

@@ -20,7 +20,7 @@ export async function listNotes(
   return page;
 }
 
-/** AADE wants the issuer's VAT number with a MARK, unless the caller is the issuer. */
+/** AADE requires the issuer's VAT number with a MARK, unless the caller is the issuer. */
 export function getListedLocator(
   { mark, issuerVat }: NoteContent,
   vat: string,
@@ -28,7 +28,7 @@ export function getListedLocator(
   return issuerVat === vat ? { mark } : { mark, issuerVat };
 }
 
-/** Reads a row's status without storing it. It is skipped if `signal` aborts while it waits its turn. */
+/** Reads a listed note's status without storing it. Rejects if `signal` aborts while it is queued. */
 export function readListedState(
   core: AppCore,
   account: Account,
@@ -37,7 +37,7 @@ export function readListedState(
 ): Promise<NoteState> {
   return core.limitBackgroundRead(async () => {
     if (signal.aborted) {
-      throw new Error(`The row of MARK ${content.mark} is no longer mounted`);
+      throw new Error(`The status read of MARK ${content.mark} was aborted while queued`);
     }
     const credentials = await core.accounts.getCredentials(account);
     return core.platform.getNote(credentials, getListedLocator(content, account.vat));

@@ -37,12 +37,12 @@ export function getNoteReadQuery(
         return { startedAt, failure: getFailure(error) };
       }
     },
-    // Whoever opens a note has already started its read.
+    // The caller that opens a note has already started its read.
     refetchOnMount: false,
   };
 }
 
-/** Milliseconds until a visible note is read again, or undefined when nothing calls for it. */
+/** Milliseconds until a visible note is read again, or undefined when no read is due. */
 export function getRereadDelay(
   read: ReadResult | undefined,
   openDeclaration: Declaration | undefined,
@@ -57,7 +57,7 @@ export function getRereadDelay(
   return isChecking ? CHECK_INTERVAL_MS : undefined;
 }
 
-/** Forgets the last read, so that no screen takes it as current, and reads again. */
+/** Clears the last result, so that no screen shows it as current, and reads again. */
 export async function restartNoteRead(
   core: AppCore,
   account: Account,
@@ -73,7 +73,7 @@ export async function restartNoteRead(
 
 /** Puts the note on top of the recent list. A code scanned offline stays there as "Not read yet". */
 export function markNoteScanned(core: AppCore, account: Account, locator: NoteLocator): void {
-  // The status read meets the same storage failure and reports it.
+  // The status read gets the same storage failure and reports it.
   core.notes.updateNote(account, locator, () => ({ scannedAt: Date.now() })).catch(() => undefined);
 }
 

@@ -1,5 +1,5 @@
 import type { Account } from '../../domain/account';
-import { getUrlKey } from '../../domain/links/urlKey';
+import { removeDuplicateUrls } from '../../domain/links/urlKey';
 import type { AppCore } from '../AppCore';
 
 /** The links of a group's notes, each once. */
@@ -9,5 +9,5 @@ export async function readGroup(
   groupId: string,
 ): Promise<string[]> {
   const urls = await core.platform.getGroup(await core.accounts.getCredentials(account), groupId);
-  return [...new Map(urls.map(url => [getUrlKey(url), url])).values()];
+  return removeDuplicateUrls(urls);
 }

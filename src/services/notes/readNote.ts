@@ -1,5 +1,5 @@
 import type { Account } from '../../domain/account';
-import { FailureError, getFailure, type Failure } from '../../domain/failure';
+import { FailureError, getFailure, isNoNoteFailure, type Failure } from '../../domain/failure';
 import { findProviderName } from '../../domain/links/providers';
 import { isTransportAction } from '../../domain/movement';
 import type { NoteReference, NoteState } from '../../domain/note';
@@ -52,21 +52,21 @@ async function saveState(
   changes: { qrUrl?: string; state: NoteState; fetchedAt: number },
 ): Promise<StoredNote> {
   const { mark, movements } = changes.state;
-  const hasCarried = movements.some(
+  const hasTransportEvent = movements.some(
     ({ type, actorVat }) => isTransportAction(type) && actorVat === account.vat,
   );
   const listedContent = await core.store.read(records.listedContent(account.id, mark));
   return core.notes.updateNote(account, locator, ({ fetchedAt = 0, content, wasHidden }) => {
     // A slow response must not replace that of a later request. A time in the future means only
     // that the phone's clock was set back.
-    const isOvertaken = fetchedAt > changes.fetchedAt && fetchedAt <= Date.now();
+    const isSuperseded = fetchedAt > changes.fetchedAt && fetchedAt <= Date.now();
     const knownContent = content ?? listedContent ?? undefined;
     return {
-      ...(isOvertaken ? {} : changes),
+      ...(isSuperseded ? {} : changes),
       mark,
       // A company that can read a note it never carried is on the document: the refusal had
       // another cause, such as a key that AADE refused at the time.
-      wasHidden: wasHidden && (hasCarried || isOvertaken),
+      wasHidden: wasHidden && (hasTransportEvent || isSuperseded),
       content: knownContent,
       qrUrl: changes.qrUrl ?? knownContent?.qrUrl,
     };
@@ -107,8 +107,7 @@ export async function readNote(
     }
     return { note: await reconcileNote(core, account, locator), isHidden };
   }
-  const isNoNote = failure.kind === 'unknownQr' || failure.kind === 'refused';
-  if (isNoNote && !storedNote.qrUrl && !storedNote.state) {
+  if (isNoNoteFailure(failure) && !storedNote.qrUrl && !storedNote.state) {
     await core.notes.removeNote(account, locator);
   }
   throw new FailureError(failure);

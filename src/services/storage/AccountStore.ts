@@ -7,15 +7,15 @@ import type { KeychainService } from '../AppServices';
 import type { Credentials } from '../platform/PlatformClient';
 import { queryKeys } from '../queryKeys';
 import { PROFILE_NAME, records } from './records';
-import { ACCOUNT_KEY_PREFIX, guardStorage, type RecordStore } from './RecordStore';
+import { ACCOUNT_KEY_PREFIX, mapStorageError, type RecordStore } from './RecordStore';
 
-function withActiveAccount(accounts: Account[], activeId: string | undefined): Account[] {
+function markActiveAccount(accounts: Account[], activeId: string | undefined): Account[] {
   return accounts.map(account => ({ ...account, isActive: account.id === activeId }));
 }
 
 /** The accounts and their API keys. A key goes to the keychain and nowhere else. */
 export class AccountStore {
-  private isListIntact = false;
+  private isStoredListValid = false;
 
   constructor(
     private readonly store: RecordStore,
@@ -26,7 +26,7 @@ export class AccountStore {
   /** Reads the account list at start-up, and rebuilds it from the profiles when it is corrupt. */
   async loadAccounts(): Promise<void> {
     if ((await this.store.read(records.accounts)) !== null) {
-      this.isListIntact = true;
+      this.isStoredListValid = true;
       return;
     }
     const profileSuffix = `/${PROFILE_NAME}`;
@@ -39,7 +39,7 @@ export class AccountStore {
     const accounts = profiles
       .filter(profile => profile !== null)
       .sort((first, second) => first.createdAt.localeCompare(second.createdAt));
-    this.store.put(records.accounts, withActiveAccount(accounts, accounts[0]?.id));
+    this.store.put(records.accounts, markActiveAccount(accounts, accounts[0]?.id));
   }
 
   async getCredentials({ apiUser, keyRef, vat }: Account): Promise<Credentials> {
@@ -74,9 +74,9 @@ export class AccountStore {
         ? accounts.map(other => (other === replaced ? account : other))
         : [...accounts, account];
 
-      await guardStorage(this.keychain.saveKey(account.keyRef, apiKey));
+      await mapStorageError(this.keychain.saveKey(account.keyRef, apiKey));
       try {
-        await this.store.commit(records.accounts, withActiveAccount(savedAccounts, account.id));
+        await this.store.commit(records.accounts, markActiveAccount(savedAccounts, account.id));
       } catch (error) {
         await this.discardKey(account.keyRef);
         throw error;
@@ -87,7 +87,7 @@ export class AccountStore {
         await this.discardKey(replaced.keyRef);
       }
       if (replaced && replaced.id !== account.id) {
-        // The account is saved, so a failure here is not the caller's.
+        // The account is saved, so this failure is not reported to the caller.
         await this.store.removeAccount(replaced.id).catch(() => undefined);
         this.queryClient.removeQueries({ queryKey: queryKeys.account(replaced.id) });
       }
@@ -108,19 +108,19 @@ export class AccountStore {
 
   activateAccount(accountId: string): Promise<void> {
     return this.store.update(records.accounts, accounts =>
-      withActiveAccount(accounts ?? [], accountId),
+      markActiveAccount(accounts ?? [], accountId),
     );
   }
 
-  /** The row goes last, so an interrupted deletion stays visible and can be repeated. */
+  /** The list entry is removed last, so an interrupted deletion stays visible and can be repeated. */
   removeAccount({ id, keyRef }: Account): Promise<void> {
     return this.store.runExclusive(async () => {
-      await guardStorage(this.keychain.removeKey(keyRef));
+      await mapStorageError(this.keychain.removeKey(keyRef));
       const remaining = (await this.readAccounts()).filter(account => account.id !== id);
       const active = remaining.find(account => account.isActive) ?? remaining[0];
       await this.store.removeAccount(id);
       try {
-        await this.store.commit(records.accounts, withActiveAccount(remaining, active?.id));
+        await this.store.commit(records.accounts, markActiveAccount(remaining, active?.id));
       } catch (error) {
         this.store.reopenAccount(id);
         throw error;
@@ -130,11 +130,11 @@ export class AccountStore {
     });
   }
 
-  /** iOS keeps keychain entries after an uninstall. A damaged list proves no key unused. */
+  /** iOS keeps keychain entries after an uninstall. Does nothing if the account list was corrupt. */
   removeOrphanedKeys(): Promise<void> {
     return this.store.runExclusive(async () => {
       const accounts = await this.store.read(records.accounts).catch(() => null);
-      if (!this.isListIntact || !accounts) {
+      if (!this.isStoredListValid || !accounts) {
         return;
       }
       const usedKeyRefs = accounts.map(account => account.keyRef);
@@ -149,7 +149,7 @@ export class AccountStore {
     return (await this.store.read(records.accounts)) ?? [];
   }
 
-  /** An entry that survives this is unused, and the next start-up removes it. */
+  /** Ignores a failure: the entry is unused, so `removeOrphanedKeys` removes it at the next start-up. */
   private discardKey(keyRef: string): Promise<void> {
     return this.keychain.removeKey(keyRef).catch(() => undefined);
   }

@@ -20,7 +20,7 @@ function getWrittenRecord(accountId: string, note: StoredNote): StoredRecord<Dec
 
 /**
  * A note's declarations are stored under its MARK, or under its URL while AADE hides the MARK. A
- * read therefore joins the records of all its identifiers. Writers hold `runExclusive`.
+ * read therefore joins the records of all its identifiers. Write inside `runExclusive`.
  */
 export class DeclarationStore {
   /** The declarations whose request this process has sent and not yet settled. */

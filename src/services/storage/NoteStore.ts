@@ -20,7 +20,7 @@ export function findSummary(index: NoteSummary[], noteId: string): NoteSummary |
 
 /**
  * The oldest closed note. A haulier may never read its notes again after delivery, so without a
- * closed one the oldest note goes, unless a declaration on it is unconfirmed.
+ * closed one it is the oldest note. A note with an unconfirmed declaration is never evicted.
  */
 function findEvictedSummary(index: NoteSummary[]): NoteSummary | undefined {
   const candidates = index.filter(summary => !summary.isUnconfirmed).reverse();
@@ -57,12 +57,12 @@ export class NoteStore {
     return index;
   }
 
-  /** Returns a blank, unsaved note when the account has none for `locator`. */
+  /** Returns an empty, unsaved note when the account has none for `locator`. */
   async readNote(account: Account, locator: NoteLocator): Promise<StoredNote> {
     const summary = findSummary(await this.readIndex(account), getLocatorId(locator));
     const note = summary && (await this.store.read(records.note(account.id, summary.ids[0])));
-    const blankNote = createStoredNote(locator, summary?.scannedAt ?? Date.now());
-    return note ? mergeNotes(note, blankNote) : blankNote;
+    const emptyNote = createStoredNote(locator, summary?.scannedAt ?? Date.now());
+    return note ? mergeNotes(note, emptyNote) : emptyNote;
   }
 
   /**

@@ -4,7 +4,7 @@ import type { KeyValueStorage } from '../AppServices';
 import { createLimiter } from '../createLimiter';
 import { queryKeys } from '../queryKeys';
 import type { StoredRecord } from './records';
-import { exceedsValueSize } from './valueSize';
+import { exceedsValueSize, MAX_VALUE_BYTE_COUNT } from './valueSize';
 
 export interface RecordQuery<Value> {
   queryKey: QueryKey;
@@ -35,7 +35,7 @@ function parseJson(text: string | null): unknown {
 }
 
 /** Replaces the error of a storage or keychain operation, which could quote the stored value. */
-export async function guardStorage<Result>(operation: Promise<Result>): Promise<Result> {
+export async function mapStorageError<Result>(operation: Promise<Result>): Promise<Result> {
   try {
     return await operation;
   } catch {
@@ -43,7 +43,7 @@ export async function guardStorage<Result>(operation: Promise<Result>): Promise<
   }
 }
 
-/** JSON records in AsyncStorage. The query cache is their memory, so screens follow each write. */
+/** JSON records in AsyncStorage. The query cache holds their values, so each write re-renders. */
 export class RecordStore {
   /** Runs one read-modify-write at a time. A task must not call `runExclusive` again. */
   readonly runExclusive = createLimiter(1);
@@ -62,7 +62,7 @@ export class RecordStore {
       queryKey: getQueryKey(record),
       queryFn: async () => {
         const key = getStorageKey(record);
-        const text = await guardStorage(this.storage.getItem(key));
+        const text = await mapStorageError(this.storage.getItem(key));
         const unsaved = this.unsavedValues.get(key);
         return unsaved ? (unsaved.value as Value) : record.parse(parseJson(text));
       },
@@ -74,17 +74,17 @@ export class RecordStore {
     return this.queryClient.ensureQueryData(this.getQuery(record));
   }
 
-  /** Shows `value` once it is on disk, and rejects when it cannot be written. */
+  /** Caches `value` once it is on disk, and rejects when it cannot be written. */
   async commit<Value>(record: StoredRecord<Value>, value: Value): Promise<void> {
     if (this.removedAccountIds.has(record.accountId)) {
       throw new FailureError({ kind: 'storageFailed' });
     }
-    await guardStorage(this.writeValue(record, value));
+    await mapStorageError(this.writeValue(record, value));
     this.unsavedValues.delete(getStorageKey(record));
     this.queryClient.setQueryData<unknown>(getQueryKey(record), value);
   }
 
-  /** Shows `value` at once and writes it in the background, so a full disk hides no AADE result. */
+  /** Caches `value` at once and writes it in the background, so a full disk hides no AADE result. */
   put<Value>(record: StoredRecord<Value>, value: Value): void {
     if (!this.removedAccountIds.has(record.accountId)) {
       this.trackWrite(record, value, this.writeValue(record, value));
@@ -105,7 +105,7 @@ export class RecordStore {
 
   /** Storage keys that start with `prefix`, without that prefix. */
   async listKeys(prefix: string): Promise<string[]> {
-    const keys = await guardStorage(this.storage.getAllKeys());
+    const keys = await mapStorageError(this.storage.getAllKeys());
     return keys.filter(key => key.startsWith(prefix)).map(key => key.slice(prefix.length));
   }
 
@@ -113,13 +113,13 @@ export class RecordStore {
     return this.listKeys(getAccountPrefix(accountId) + namePrefix);
   }
 
-  /** Deletes the account's records, and drops whatever a request in flight writes afterwards. */
+  /** Deletes the account's records, and ignores later writes by requests in flight. */
   async removeAccount(accountId: string): Promise<void> {
     this.removedAccountIds.add(accountId);
     const prefix = getAccountPrefix(accountId);
     try {
       const names = await this.listKeys(prefix);
-      await guardStorage(this.storage.multiRemove(names.map(name => prefix + name)));
+      await mapStorageError(this.storage.multiRemove(names.map(name => prefix + name)));
     } catch (error) {
       this.reopenAccount(accountId);
       throw error;
@@ -145,7 +145,7 @@ export class RecordStore {
   private async writeValue<Value>(record: StoredRecord<Value>, value: Value): Promise<void> {
     const text = JSON.stringify(value);
     if (exceedsValueSize(text)) {
-      throw new Error(`Record ${record.name} exceeds MAX_VALUE_BYTE_COUNT`);
+      throw new Error(`Record ${record.name} exceeds ${MAX_VALUE_BYTE_COUNT} bytes`);
     }
     await this.storage.setItem(getStorageKey(record), text);
   }

@@ -17,7 +17,7 @@ export function updateDefaults(
 }
 
 /** Makes the role and vehicle of a sent declaration the defaults of the next one. */
-export function rememberDeclaration(
+export function saveDeclarationDefaults(
   store: RecordStore,
   accountId: string,
   role: Role,

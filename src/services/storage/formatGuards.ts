@@ -35,30 +35,31 @@ import type { NoteSummary } from '../../domain/noteSummary';
 import { APPEARANCE_SETTINGS, LANGUAGE_SETTINGS, type Settings } from '../../domain/settings';
 import type { NoteLocator, StoredNote } from '../../domain/storedNote';
 import {
-  anyOf,
-  arrayOf,
+  createArrayGuard,
+  createEnumGuard,
+  createObjectGuard,
+  createOptionalGuard,
+  createUnionGuard,
   isBoolean,
   isNumber,
   isString,
-  objectOf,
-  oneOf,
-  optional,
   type Guard,
 } from './guards';
 
 /** A change that makes a released record fail a guard below needs a new version and a migration. */
 export const STORAGE_FORMAT_VERSION = 1;
 
-const isOptionalString = optional(isString);
-const isOptionalBoolean = optional(isBoolean);
-const isStringList = arrayOf(isString);
+const isOptionalString = createOptionalGuard(isString);
+const isOptionalNumber = createOptionalGuard(isNumber);
+const isOptionalBoolean = createOptionalGuard(isBoolean);
+const isStringList = createArrayGuard(isString);
 
-export const isSettings = objectOf<Settings>({
-  language: oneOf(LANGUAGE_SETTINGS),
-  appearance: oneOf(APPEARANCE_SETTINGS),
+export const isSettings = createObjectGuard<Settings>({
+  language: createEnumGuard(LANGUAGE_SETTINGS),
+  appearance: createEnumGuard(APPEARANCE_SETTINGS),
 });
 
-export const isAccount = objectOf<Account>({
+export const isAccount = createObjectGuard<Account>({
   id: isString,
   label: isString,
   apiUser: isString,
@@ -70,23 +71,31 @@ export const isAccount = objectOf<Account>({
 
 const vehicleGuards = {
   vehiclePlate: isString,
-  transportType: oneOf(TRANSPORT_TYPES),
+  transportType: createEnumGuard(TRANSPORT_TYPES),
   trailerPlate: isOptionalString,
 };
 
-export const isAccountDefaults = objectOf<AccountDefaults>({
-  recentVehicles: arrayOf(objectOf<Vehicle>(vehicleGuards)),
-  lastRole: optional(oneOf(ROLES)),
-  lastContentDirection: optional(oneOf(NOTE_DIRECTIONS)),
+export const isAccountDefaults = createObjectGuard<AccountDefaults>({
+  recentVehicles: createArrayGuard(createObjectGuard<Vehicle>(vehicleGuards)),
+  lastRole: createOptionalGuard(createEnumGuard(ROLES)),
+  lastContentDirection: createOptionalGuard(createEnumGuard(NOTE_DIRECTIONS)),
 });
 
-const isPackageList = arrayOf(
-  objectOf<Package>({ kind: oneOf(PACKAGE_KINDS), count: isNumber, title: isOptionalString }),
+const isPackageList = createArrayGuard(
+  createObjectGuard<Package>({
+    kind: createEnumGuard(PACKAGE_KINDS),
+    count: isNumber,
+    title: isOptionalString,
+  }),
 );
 
-const lineGuards = { lineNo: isNumber, description: isString, unit: optional(oneOf(UNITS)) };
+const lineGuards = {
+  lineNo: isNumber,
+  description: isString,
+  unit: createOptionalGuard(createEnumGuard(UNITS)),
+};
 
-export const isNoteContent = objectOf<NoteContent>({
+export const isNoteContent = createObjectGuard<NoteContent>({
   mark: isString,
   number: isString,
   issueDate: isString,
@@ -99,49 +108,49 @@ export const isNoteContent = objectOf<NoteContent>({
   loadPlace: isString,
   deliveryPlace: isString,
   vehiclePlate: isOptionalString,
-  lines: arrayOf(objectOf<Line>({ ...lineGuards, quantity: optional(isNumber) })),
+  lines: createArrayGuard(createObjectGuard<Line>({ ...lineGuards, quantity: isOptionalNumber })),
   packages: isPackageList,
   isReturnableInTransit: isBoolean,
   isRecipientNonObligated: isBoolean,
   qrUrl: isOptionalString,
 });
 
-const isMovement = objectOf<Movement>({
+const isMovement = createObjectGuard<Movement>({
   id: isString,
   mark: isString,
   eventMark: isOptionalString,
-  type: oneOf(MOVEMENT_TYPES),
+  type: createEnumGuard(MOVEMENT_TYPES),
   eventName: isString,
-  outcome: optional(oneOf(OUTCOMES)),
+  outcome: createOptionalGuard(createEnumGuard(OUTCOMES)),
   at: isString,
   actorVat: isString,
   vehiclePlate: isOptionalString,
   trailerPlate: isOptionalString,
-  transportType: optional(oneOf(TRANSPORT_TYPES)),
+  transportType: createOptionalGuard(createEnumGuard(TRANSPORT_TYPES)),
   carrierVat: isOptionalString,
   packages: isPackageList,
   isRecipientAbsent: isOptionalBoolean,
   reason: isOptionalString,
 });
 
-const isNoteState = objectOf<NoteState>({
+const isNoteState = createObjectGuard<NoteState>({
   mark: isString,
-  status: oneOf(NOTE_STATUSES),
+  status: createEnumGuard(NOTE_STATUSES),
   statusText: isString,
-  movements: arrayOf(isMovement),
-  allowedActions: optional(arrayOf(oneOf(ACTIONS))),
+  movements: createArrayGuard(isMovement),
+  allowedActions: createOptionalGuard(createArrayGuard(createEnumGuard(ACTIONS))),
 });
 
-const hasNoteFields = objectOf<StoredNote>({
+const hasNoteFields = createObjectGuard<StoredNote>({
   mark: isOptionalString,
   scannedUrls: isStringList,
   qrUrl: isOptionalString,
   issuerVat: isOptionalString,
   scannedAt: isNumber,
-  state: optional(isNoteState),
-  fetchedAt: optional(isNumber),
-  content: optional(isNoteContent),
-  providerContent: optional(isNoteContent),
+  state: createOptionalGuard(isNoteState),
+  fetchedAt: isOptionalNumber,
+  content: createOptionalGuard(isNoteContent),
+  providerContent: createOptionalGuard(isNoteContent),
   wasHidden: isOptionalBoolean,
   isUnconfirmed: isOptionalBoolean,
 });
@@ -149,91 +158,100 @@ const hasNoteFields = objectOf<StoredNote>({
 export const isStoredNote: Guard<StoredNote> = (value): value is StoredNote =>
   hasNoteFields(value) && Boolean(value.mark || value.scannedUrls.length > 0);
 
-export const isNoteSummary = objectOf<NoteSummary>({
+export const isNoteSummary = createObjectGuard<NoteSummary>({
   ids: (value): value is NoteSummary['ids'] => isStringList(value) && value.length > 0,
-  locator: anyOf<NoteLocator>(
-    objectOf<{ mark: string }>({ mark: isString }),
-    objectOf<{ url: string }>({ url: isString }),
+  locator: createUnionGuard<NoteLocator>(
+    createObjectGuard<{ mark: string }>({ mark: isString }),
+    createObjectGuard<{ url: string }>({ url: isString }),
   ),
   mark: isOptionalString,
   number: isOptionalString,
   otherParty: isOptionalString,
   vehiclePlate: isOptionalString,
-  status: optional(oneOf(NOTE_STATUSES)),
-  nextStep: optional(oneOf(NEXT_STEPS)),
+  status: createOptionalGuard(createEnumGuard(NOTE_STATUSES)),
+  nextStep: createOptionalGuard(createEnumGuard(NEXT_STEPS)),
   scannedAt: isNumber,
   isHidden: isOptionalBoolean,
   isUnconfirmed: isOptionalBoolean,
   searchText: isString,
 });
 
-const isTransportRequest = objectOf<TransportRequest>({
+const isTransportRequest = createObjectGuard<TransportRequest>({
   ...vehicleGuards,
-  action: oneOf(['start', 'transfer', 'returnStart']),
+  action: createEnumGuard(['start', 'transfer', 'returnStart']),
   carrierVat: isString,
   packages: isPackageList,
 });
 
-const isDeliveryRequest = objectOf<DeliveryRequest>({
-  action: oneOf(['delivery']),
-  outcome: oneOf(OUTCOMES),
+const isDeliveryRequest = createObjectGuard<DeliveryRequest>({
+  action: createEnumGuard(['delivery']),
+  outcome: createEnumGuard(OUTCOMES),
   isRecipientAbsent: isBoolean,
   packages: isPackageList,
 });
 
-const isDeclarationRequest = anyOf<DeclarationRequest>(
+const isDeclarationRequest = createUnionGuard<DeclarationRequest>(
   isTransportRequest,
   isDeliveryRequest,
-  objectOf<{ action: 'reject'; reason: string }>({ action: oneOf(['reject']), reason: isString }),
-  objectOf<{ action: 'receiptConfirm' | 'return' }>({
-    action: oneOf(['receiptConfirm', 'return']),
+  createObjectGuard<{ action: 'reject'; reason: string }>({
+    action: createEnumGuard(['reject']),
+    reason: isString,
+  }),
+  createObjectGuard<{ action: 'receiptConfirm' | 'return' }>({
+    action: createEnumGuard(['receiptConfirm', 'return']),
   }),
 );
 
 /** A stored failure is only shown, so its details are not checked. */
-const hasKind = objectOf<{ kind: string }>({ kind: isString });
+const hasKind = createObjectGuard<{ kind: string }>({ kind: isString });
 
-const isLocalDetails = objectOf<LocalDetails>({
+const isLocalDetails = createObjectGuard<LocalDetails>({
   reason: isOptionalString,
-  lines: optional(
-    arrayOf(objectOf<DeliveredLine>({ ...lineGuards, quantity: isNumber, deliveredQty: isNumber })),
+  lines: createOptionalGuard(
+    createArrayGuard(
+      createObjectGuard<DeliveredLine>({
+        ...lineGuards,
+        quantity: isNumber,
+        deliveredQty: isNumber,
+      }),
+    ),
   ),
 });
 
-export const isDeclaration = objectOf<Declaration>({
+export const isDeclaration = createObjectGuard<Declaration>({
   id: isString,
-  role: oneOf(ROLES),
+  role: createEnumGuard(ROLES),
   request: isDeclarationRequest,
-  localDetails: optional(isLocalDetails),
+  localDetails: createOptionalGuard(isLocalDetails),
   batchId: isOptionalString,
-  state: oneOf(DECLARATION_STATES),
-  failure: optional(hasKind as Guard<Failure>),
+  state: createEnumGuard(DECLARATION_STATES),
+  failure: createOptionalGuard(hasKind as Guard<Failure>),
   sentAt: isNumber,
   checkUntil: isNumber,
   knownMovementIds: isStringList,
-  acceptedAt: optional(isNumber),
+  acceptedAt: isOptionalNumber,
   eventMark: isOptionalString,
   movementId: isOptionalString,
 });
 
-export const isHiddenStart = objectOf<HiddenStart>({ qrUrl: isString, sentAt: isNumber });
+export const isHiddenStart = createObjectGuard<HiddenStart>({ qrUrl: isString, sentAt: isNumber });
 
-const isBatchItem = objectOf<BatchItem>({
+const isBatchItem = createObjectGuard<BatchItem>({
   url: isString,
   isSelected: isBoolean,
-  seenMovementIds: optional(isStringList),
-  skip: optional(hasKind as Guard<BatchSkip>),
+  seenMovementIds: createOptionalGuard(isStringList),
+  skip: createOptionalGuard(hasKind as Guard<BatchSkip>),
 });
 
-const isBatchRun = objectOf<BatchRun>({
+const isBatchRun = createObjectGuard<BatchRun>({
   id: isString,
-  source: oneOf(['group', 'scanned']),
-  request: anyOf<BatchRun['request']>(isTransportRequest, isDeliveryRequest),
-  items: arrayOf(isBatchItem),
+  source: createEnumGuard(['group', 'scanned']),
+  request: createUnionGuard<BatchRun['request']>(isTransportRequest, isDeliveryRequest),
+  items: createArrayGuard(isBatchItem),
   isRunning: isBoolean,
 });
 
-export const isBatchWork = objectOf<BatchWork>({
+export const isBatchWork = createObjectGuard<BatchWork>({
   collectedUrls: isStringList,
-  run: optional(isBatchRun),
+  run: createOptionalGuard(isBatchRun),
 });

@@ -1,5 +1,5 @@
 /**
- * Type guards for stored JSON. They stand in for Joi here because the note index holds 1,000
+ * Type guards for stored JSON. They are used instead of Joi because the note index holds 1,000
  * entries and a note up to 1,000 lines, and both are checked while the user waits.
  */
 export type Guard<Value> = (value: unknown) => value is Value;
@@ -8,24 +8,24 @@ export const isString: Guard<string> = value => typeof value === 'string';
 export const isNumber: Guard<number> = value => typeof value === 'number';
 export const isBoolean: Guard<boolean> = value => typeof value === 'boolean';
 
-export function optional<Value>(guard: Guard<Value>): Guard<Value | undefined> {
+export function createOptionalGuard<Value>(guard: Guard<Value>): Guard<Value | undefined> {
   return (value): value is Value | undefined => value === undefined || guard(value);
 }
 
-export function oneOf<Value extends string>(options: readonly Value[]): Guard<Value> {
+export function createEnumGuard<Value extends string>(options: readonly Value[]): Guard<Value> {
   return (value): value is Value => options.includes(value as Value);
 }
 
-export function anyOf<Value>(...guards: Array<Guard<Value>>): Guard<Value> {
+export function createUnionGuard<Value>(...guards: Array<Guard<Value>>): Guard<Value> {
   return (value): value is Value => guards.some(guard => guard(value));
 }
 
-export function arrayOf<Item>(guard: Guard<Item>): Guard<Item[]> {
+export function createArrayGuard<Item>(guard: Guard<Item>): Guard<Item[]> {
   return (value): value is Item[] => Array.isArray(value) && value.every(guard);
 }
 
 /** The compiler requires a guard for every property of `Value`. */
-export function objectOf<Value>(guards: {
+export function createObjectGuard<Value>(guards: {
   [Key in keyof Required<Value>]: Guard<Value[Key]>;
 }): Guard<Value> {
   const entries = Object.entries<Guard<unknown>>(guards);

@@ -16,7 +16,7 @@ import {
   isSettings,
   isStoredNote,
 } from './formatGuards';
-import { arrayOf, filterValid, isNumber, isString, type Guard } from './guards';
+import { createArrayGuard, filterValid, isNumber, isString, type Guard } from './guards';
 
 /** One AsyncStorage entry. */
 export interface StoredRecord<Value> {
@@ -29,7 +29,7 @@ export interface StoredRecord<Value> {
 export const NOTE_NAME_PREFIX = 'note/';
 export const PROFILE_NAME = 'profile';
 
-function parseOr<Value, Fallback>(
+function createParser<Value, Fallback>(
   guard: Guard<Value>,
   fallback: Fallback,
 ): (json: unknown) => Value | Fallback {
@@ -37,51 +37,51 @@ function parseOr<Value, Fallback>(
 }
 
 /** A list that other entries can rebuild: null tells the caller that it is corrupt. */
-function parseRebuildableList<Item>(guard: Guard<Item>): (json: unknown) => Item[] | null {
-  return json => (json === undefined ? [] : parseOr(arrayOf(guard), null)(json));
+function createRebuildableListParser<Item>(guard: Guard<Item>): (json: unknown) => Item[] | null {
+  return json => (json === undefined ? [] : createParser(createArrayGuard(guard), null)(json));
 }
 
 /** Every entry of the storage format. */
 export const records = {
   formatVersion: {
     name: 'formatVersion',
-    parse: parseOr(isNumber, null),
+    parse: createParser(isNumber, null),
   } satisfies StoredRecord<number | null>,
 
   settings: {
     name: 'settings',
-    parse: parseOr(isSettings, DEFAULT_SETTINGS),
+    parse: createParser(isSettings, DEFAULT_SETTINGS),
   } satisfies StoredRecord<Settings>,
 
   accounts: {
     name: 'accounts',
-    parse: parseRebuildableList(isAccount),
+    parse: createRebuildableListParser(isAccount),
   } satisfies StoredRecord<Account[] | null>,
 
   /** A copy of one account, from which a corrupt account list is rebuilt. */
   profile: (accountId: string): StoredRecord<Account | null> => ({
     accountId,
     name: PROFILE_NAME,
-    parse: parseOr(isAccount, null),
+    parse: createParser(isAccount, null),
   }),
 
   defaults: (accountId: string): StoredRecord<AccountDefaults> => ({
     accountId,
     name: 'defaults',
-    parse: parseOr(isAccountDefaults, { recentVehicles: [] }),
+    parse: createParser(isAccountDefaults, { recentVehicles: [] }),
   }),
 
   /** Most recently scanned first. */
   noteIndex: (accountId: string): StoredRecord<NoteSummary[] | null> => ({
     accountId,
     name: 'index',
-    parse: parseRebuildableList(isNoteSummary),
+    parse: createRebuildableListParser(isNoteSummary),
   }),
 
   note: (accountId: string, noteId: string): StoredRecord<StoredNote | null> => ({
     accountId,
     name: NOTE_NAME_PREFIX + noteId,
-    parse: parseOr(isStoredNote, null),
+    parse: createParser(isStoredNote, null),
   }),
 
   /** Oldest first. They outlive the note's own record. */
@@ -91,7 +91,7 @@ export const records = {
     parse: json => filterValid(json, isDeclaration),
   }),
 
-  /** The recent starts of hidden notes. They lead to declarations that no MARK leads to. */
+  /** The recent starts of hidden notes. They index the declarations that have no MARK yet. */
   hiddenStarts: (accountId: string): StoredRecord<HiddenStart[]> => ({
     accountId,
     name: 'hiddenStarts',
@@ -101,7 +101,7 @@ export const records = {
   listedContent: (accountId: string, mark: string): StoredRecord<NoteContent | null> => ({
     accountId,
     name: `listed/${mark}`,
-    parse: parseOr(isNoteContent, null),
+    parse: createParser(isNoteContent, null),
   }),
 
   /** The MARKs that have a `listedContent` entry, most recently listed first. */
@@ -114,6 +114,6 @@ export const records = {
   batchWork: (accountId: string): StoredRecord<BatchWork> => ({
     accountId,
     name: 'batch',
-    parse: parseOr(isBatchWork, { collectedUrls: [] }),
+    parse: createParser(isBatchWork, { collectedUrls: [] }),
   }),
 };

@@ -1,4 +1,4 @@
-/** Android writes a larger value than its 2 MiB cursor window, and then fails every read of it. */
+/** Android accepts a value that exceeds its 2 MiB cursor window, and then fails every read of it. */
 export const MAX_VALUE_BYTE_COUNT = 2_000_000;
 
 const MAX_BYTES_PER_CODE_UNIT = 3;

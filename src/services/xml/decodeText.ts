@@ -11,13 +11,13 @@ const CHARACTER_REFERENCE = /^#(?:x([0-9a-fA-F]+)|([0-9]+))$/;
 /** Joining in chunks keeps memory near the size of the text, however many entities it holds. */
 const PARTS_PER_CHUNK = 4096;
 
-export function normaliseLineBreaks(text: string): string {
+export function normalizeLineBreaks(text: string): string {
   return text.includes('\r') ? text.replace(/\r\n?/g, '\n') : text;
 }
 
 /** Resolves the entities of `rawText`. `sourceIndex` is its position, for error messages. */
 export function decodeText(rawText: string, sourceIndex: number): string {
-  const text = normaliseLineBreaks(rawText);
+  const text = normalizeLineBreaks(rawText);
   let ampersandIndex = text.indexOf('&');
   if (ampersandIndex === -1) {
     return text;

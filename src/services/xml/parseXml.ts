@@ -1,11 +1,11 @@
-import { decodeText, normaliseLineBreaks } from './decodeText';
+import { decodeText, normalizeLineBreaks } from './decodeText';
 import type { XmlElement } from './XmlElement';
 import { XmlError } from './XmlError';
 import { XmlScanner } from './XmlScanner';
 
-export const MAX_XML_DEPTH = 32;
+const MAX_XML_DEPTH = 32;
 /** Bounds the memory of the tree. A document response of 20 MB has up to 700,000 elements. */
-export const MAX_XML_ELEMENT_COUNT = 1_000_000;
+const MAX_XML_ELEMENT_COUNT = 1_000_000;
 
 const BYTE_ORDER_MARK = '\ufeff';
 const NO_CHILDREN: readonly XmlElement[] = [];
@@ -77,7 +77,7 @@ class XmlParser {
           : { name, text, children: NO_CHILDREN };
       }
       if (marker === '!' && scanner.skipLiteral('<![CDATA[')) {
-        text += normaliseLineBreaks(scanner.readThrough(']]>'));
+        text += normalizeLineBreaks(scanner.readThrough(']]>'));
       } else if (!this.skipCommentOrInstruction()) {
         children ??= [];
         children.push(this.parseElement(depth + 1));

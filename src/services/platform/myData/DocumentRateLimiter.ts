@@ -1,6 +1,6 @@
 /** AADE allows 11. The rest is left to the company's ERP, which may use the same key. */
-export const MAX_DOCUMENT_CALL_COUNT = 8;
-export const DOCUMENT_CALL_WINDOW_MS = 300_000;
+const MAX_DOCUMENT_CALL_COUNT = 8;
+const DOCUMENT_CALL_WINDOW_MS = 300_000;
 
 /** A sliding window over the document calls of each API user, joined with AADE's Retry-After. */
 export class DocumentRateLimiter {

@@ -22,7 +22,7 @@ import {
   type ListFilter,
 } from './readRequests';
 import { checkVerification, readDocumentPage, readNoteState, readRoot } from './readResponses';
-import { sanitiseFailure } from './sanitiseFailure';
+import { sanitizeFailure } from './sanitizeFailure';
 import { createInvalidResponseError } from './values';
 
 type ResponseReader<Result> = (response: ReceivedResponse) => Result;
@@ -128,7 +128,7 @@ export class MyDataClient implements PlatformClient {
       }
       return readResponse(response);
     } catch (error) {
-      throw new FailureError(sanitiseFailure(getFailure(error), credentials.apiKey));
+      throw new FailureError(sanitizeFailure(getFailure(error), credentials.apiKey));
     }
   }
 

@@ -1,5 +1,5 @@
 import { isTransportAction, type Movement, type MovementType } from '../../../domain/movement';
-import { normaliseEnumName } from './codeLists';
+import { normalizeEnumName } from './codeLists';
 
 /** An event as AADE reports it. Its meaning depends on the events before it. */
 export type LifecycleEvent = Omit<Movement, 'id' | 'type'>;
@@ -29,7 +29,7 @@ function classifyEvent(
   earlierTypes: Set<MovementType>,
   carrierVats: Set<string>,
 ): MovementType {
-  switch (normaliseEnumName(event.eventName)) {
+  switch (normalizeEnumName(event.eventName)) {
     case 'REGISTERTRANSFER':
       return earlierTypes.has('start') ? 'transfer' : 'start';
     case 'REGISTERTRANSFERRETURN':

@@ -34,6 +34,6 @@ export function findValueByCode<Value extends string>(
 }
 
 /** AADE spells one name as `IN_TRANSIT_RETURN`, `InTransitReturn` and `InTransit (Return)`. */
-export function normaliseEnumName(name: string): string {
+export function normalizeEnumName(name: string): string {
   return name.replace(/[\s_()-]/g, '').toUpperCase();
 }

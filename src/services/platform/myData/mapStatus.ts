@@ -1,10 +1,10 @@
 import type { Movement } from '../../../domain/movement';
 import type { NoteStatus } from '../../../domain/note';
-import { normaliseEnumName } from './codeLists';
+import { normalizeEnumName } from './codeLists';
 
 /** Maps AADE's status, a name or a number, onto ours. `movements` are newest first. */
 export function mapStatus(statusText: string, movements: Movement[]): NoteStatus {
-  switch (/^\d+$/.test(statusText) ? Number(statusText) : normaliseEnumName(statusText)) {
+  switch (/^\d+$/.test(statusText) ? Number(statusText) : normalizeEnumName(statusText)) {
     case 1:
     case 'REGISTERED':
       return 'issued';

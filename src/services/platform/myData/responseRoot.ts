@@ -4,7 +4,7 @@ import { findChild, findChildren, findText, type XmlElement } from '../../xml/Xm
 import { XmlError } from '../../xml/XmlError';
 import { createInvalidResponseError } from './values';
 
-/** With these statuses AADE turned the request down before it recorded anything. */
+/** With these statuses AADE refused the request before it recorded anything. */
 const REFUSAL_STATUS_CODES = ['ValidationError', 'XMLSyntaxError'];
 
 /** Parses a response body. Throws the failure when it is unreadable or is an error response. */
