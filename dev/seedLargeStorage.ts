@@ -7,7 +7,7 @@ import type { FakePlatform } from './platform/createFakePlatform';
 import { FakePlatformClient } from './platform/FakePlatformClient';
 import { generateNotes } from './platform/samples/generateNotes';
 import type { SimulatedNote } from './platform/simulator/model';
-import { seedAccount } from './seedSampleAccounts';
+import { seedAccount } from './seedAccount';
 
 const SCAN_INTERVAL_MS = 20 * 60_000;
 

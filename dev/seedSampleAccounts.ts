@@ -1,22 +1,13 @@
-import type { Account } from '../src/domain/account';
-import { createAppCore, type AppCore } from '../src/services/AppCore';
+import { createAppCore } from '../src/services/AppCore';
 import type { AppServices } from '../src/services/AppServices';
 import { loadContent } from '../src/services/notes/loadContent';
 import { readNote } from '../src/services/notes/readNote';
 import { updateDefaults } from '../src/services/storage/accountDefaults';
 import { openStorage } from '../src/services/storage/openStorage';
 import type { SamplePlatform } from './platform/createSamplePlatform';
-import type { Company } from './platform/simulator/model';
+import { seedAccount } from './seedAccount';
 
 const MINUTE_MS = 60_000;
-
-/** Saves a test login as the active account, through the production store. */
-export function seedAccount(
-  core: AppCore,
-  { name, vat, apiUser, apiKey }: Company,
-): Promise<Account> {
-  return core.accounts.saveAccount({ label: name, vat, apiUser, apiKey });
-}
 
 /** Gives an empty phone the three sample accounts. The issuer is active and has scanned a few notes. */
 export async function seedSampleAccounts(

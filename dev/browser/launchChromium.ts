@@ -15,7 +15,6 @@ const OFFLINE_FLAGS = [
 export interface ChromiumOptions {
   /** A .y4m file that Chromium plays in a loop as its camera. See `writeQrVideo`. */
   cameraVideoPath?: string;
-  extraFlags?: string[];
 }
 
 function findChromium(): string {
@@ -30,7 +29,7 @@ function findChromium(): string {
 }
 
 export function launchChromium(options: ChromiumOptions = {}): Promise<Browser> {
-  const { cameraVideoPath, extraFlags = [] } = options;
+  const { cameraVideoPath } = options;
   const cameraFlags = cameraVideoPath
     ? [
         '--use-fake-ui-for-media-stream',
@@ -40,6 +39,6 @@ export function launchChromium(options: ChromiumOptions = {}): Promise<Browser> 
     : [];
   return chromium.launch({
     executablePath: findChromium(),
-    args: [...OFFLINE_FLAGS, ...cameraFlags, ...extraFlags],
+    args: [...OFFLINE_FLAGS, ...cameraFlags],
   });
 }

@@ -9,8 +9,6 @@ export interface OpenPhoneOptions extends Partial<PhoneOptions> {
   colorScheme?: 'light' | 'dark';
   reducedMotion?: 'reduce' | 'no-preference';
   deviceScaleFactor?: number;
-  /** Defaults to Europe/Athens. */
-  timezoneId?: string;
 }
 
 /** Resolves once `window.eftase` is set. */
@@ -22,7 +20,7 @@ export async function openPhone(
   const { page, errors } = await openPage(browser, previewUrl + getPhonePath(options), {
     viewport: options.size ?? { width: 390, height: 844 },
     locale: options.locale ?? 'en-GB',
-    timezoneId: options.timezoneId ?? 'Europe/Athens',
+    timezoneId: 'Europe/Athens',
     colorScheme: options.colorScheme,
     reducedMotion: options.reducedMotion,
     deviceScaleFactor: options.deviceScaleFactor,

@@ -11,7 +11,7 @@ export interface PhoneOptions {
   /** `webcam=1`: decode the browser's camera instead of showing a drawn note. */
   usesWebcam: boolean;
   /** `permission=denied` or `permission=undetermined` */
-  cameraPermission: CameraPermission;
+  initialPermission: CameraPermission;
 }
 
 export function parsePhoneOptions(search: string): PhoneOptions {
@@ -22,7 +22,7 @@ export function parsePhoneOptions(search: string): PhoneOptions {
     locale: query.get('locale') ?? 'en-GB',
     latencyMs: Number(query.get('latency')) || 0,
     usesWebcam: query.get('webcam') === '1',
-    cameraPermission:
+    initialPermission:
       permission === 'denied' || permission === 'undetermined' ? permission : 'granted',
   };
 }
@@ -33,7 +33,7 @@ export function getPhonePath(options: Partial<PhoneOptions>): string {
     locale: options.locale,
     latency: options.latencyMs,
     webcam: options.usesWebcam && '1',
-    permission: options.cameraPermission,
+    permission: options.initialPermission,
   }).flatMap(([name, value]) => (value ? [[name, String(value)]] : []));
   return `/phone.html?${new URLSearchParams(parameters)}`;
 }

@@ -46,6 +46,11 @@ export class PhoneDriver {
     await this.page.waitForFunction(code => window.eftase.scanCode(code), text);
   }
 
+  /** Delivers `text` in one camera frame, as soon as the camera is active. */
+  async showFrame(text: string): Promise<void> {
+    await this.page.waitForFunction(code => window.eftase.services.camera.showCodes([code]), text);
+  }
+
   getNoteUrl(name: keyof SampleNotes): Promise<string> {
     return this.page.evaluate(key => window.eftase.notes[key].printedUrl, name);
   }

@@ -18,7 +18,7 @@ export function createAppProcess(services: AppServices): AppProcess {
     return isKilled ? new Promise(() => {}) : undefined;
   }
 
-  function guardService<Service extends object>(service: Service): Service {
+  function wrapService<Service extends object>(service: Service): Service {
     return new Proxy(service, {
       get(target, name) {
         const member: unknown = Reflect.get(target, name);
@@ -36,10 +36,10 @@ export function createAppProcess(services: AppServices): AppProcess {
   return {
     services: {
       ...services,
-      platform: guardService(services.platform),
-      providers: guardService(services.providers),
-      storage: guardService(services.storage),
-      keychain: guardService(services.keychain),
+      platform: wrapService(services.platform),
+      providers: wrapService(services.providers),
+      storage: wrapService(services.storage),
+      keychain: wrapService(services.keychain),
     },
     kill() {
       isKilled = true;

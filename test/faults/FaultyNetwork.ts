@@ -18,15 +18,15 @@ export class FaultyNetwork {
   ) {}
 
   /** For a declaration, `post` receives its `fault` and the `eventMark` that AADE gave it. */
-  async transmit(url, request, post?) {
-    const behaviour = this.takeBehaviour(post);
-    const { kind, requestDelayMs, responseDelayMs, lateMs, status } = behaviour;
-    const deliver = () => this.deliver(url, request, post);
+  async transmitRequest(url, request, post?) {
+    const behavior = this.takeBehavior(post);
+    const { kind, requestDelayMs, responseDelayMs, lateMs, status } = behavior;
+    const deliverRequest = () => this.deliverRequest(url, request, post);
     if (post) {
       post.fault = kind;
     }
     if (kind === 'stalledAndRecordedLate') {
-      setTimeout(deliver, REQUEST_TIMEOUT_MS + lateMs);
+      setTimeout(deliverRequest, REQUEST_TIMEOUT_MS + lateMs);
     }
     if (kind === 'stall' || kind === 'stalledAndRecordedLate') {
       return new Promise(() => {});
@@ -34,12 +34,12 @@ export class FaultyNetwork {
 
     await waitForDelay(requestDelayMs);
     if (kind === 'recordedLate') {
-      setTimeout(deliver, responseDelayMs + lateMs);
+      setTimeout(deliverRequest, responseDelayMs + lateMs);
     } else if (kind === 'httpError') {
       this.simulator.addFault({ kind, status }, { count: 1 });
     }
     const isDelivered = kind !== 'recordedLate' && kind !== 'lostRequest';
-    const response = isDelivered ? await deliver() : undefined;
+    const response = isDelivered ? await deliverRequest() : undefined;
     await waitForDelay(responseDelayMs);
     if (!response || kind === 'lostResponse') {
       throw new TypeError('Network request failed');
@@ -47,18 +47,18 @@ export class FaultyNetwork {
     return kind === 'recordedWith502' ? { ...response, status: 502 } : response;
   }
 
-  private takeBehaviour(post) {
-    const { postBehaviours, readBehaviours } = this.scenario;
+  private takeBehavior(post) {
+    const { postBehaviors, readBehaviors } = this.scenario;
     if (this.isReliable) {
       return NO_FAULT;
     }
     return post
-      ? postBehaviours[this.postCount++ % postBehaviours.length]
-      : readBehaviours[this.readCount++ % readBehaviours.length];
+      ? postBehaviors[this.postCount++ % postBehaviors.length]
+      : readBehaviors[this.readCount++ % readBehaviors.length];
   }
 
   /** A request that has left the phone arrives even after the phone has aborted it. */
-  private async deliver(url, request, post) {
+  private async deliverRequest(url, request, post) {
     const signal = { aborted: false };
     const response = await this.simulator.fetch(url, { ...request, signal });
     if (post) {

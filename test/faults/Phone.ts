@@ -22,14 +22,14 @@ export class Phone {
   constructor(
     readonly name,
     private readonly network,
-    private readonly ledger,
+    private readonly activityLog,
     private readonly storageDelayMs,
   ) {
     this.launchApp();
   }
 
   killApp() {
-    this.ledger.recordKill(this);
+    this.activityLog.recordKill(this);
     this.process.kill();
     this.form = undefined;
     this.remainingOperationCount = Infinity;
@@ -37,10 +37,10 @@ export class Phone {
   }
 
   private launchApp() {
-    const isAlive = () => this.process === process;
+    const isRunning = () => this.process === process;
     const process = createAppProcess({
-      ...this.createClients(isAlive),
-      storage: this.createStorage(isAlive),
+      ...this.createClients(isRunning),
+      storage: this.createStorage(isRunning),
       keychain: this.keychain,
     } as any);
     this.process = process;
@@ -54,12 +54,12 @@ export class Phone {
   }
 
   /** Operations run in order after a delay. A kill loses those that have not run. */
-  private createStorage(isAlive) {
+  private createStorage(isRunning) {
     const delayOperation =
       name =>
       async (...args) => {
         await waitForDelay(this.storageDelayMs);
-        if (isAlive()) {
+        if (isRunning()) {
           const result = this.storage[name](...args);
           this.countOperation();
           return result;
@@ -69,16 +69,17 @@ export class Phone {
     return Object.fromEntries(names.map(name => [name, delayOperation(name)]));
   }
 
-  private createClients(isAlive) {
+  private createClients(isRunning) {
     let declared;
     const fetch = async (url, request) => {
-      const post = request.method === 'POST' ? this.ledger.recordPost(this, declared) : undefined;
+      const post =
+        request.method === 'POST' ? this.activityLog.recordPost(this, declared) : undefined;
       declared = undefined;
       if (Date.now() < this.offlineUntil) {
         throw new TypeError('Network request failed');
       }
-      const response = this.network.transmit(url, request, post);
-      if (isAlive()) {
+      const response = this.network.transmitRequest(url, request, post);
+      if (isRunning()) {
         this.countOperation();
       }
       return response;

@@ -49,10 +49,10 @@ test(
       { numRuns: SEQUENCE_COUNT, seed: SEED },
     );
 
-    const rareStates = Object.entries(MINIMUM_COUNTS)
+    const statesBelowMinimum = Object.entries(MINIMUM_COUNTS)
       .filter(([name, minimum]) => (counts[name] ?? 0) < (minimum * SEQUENCE_COUNT) / 1000)
       .map(([name]) => `${name}: ${counts[name] ?? 0}`);
-    expect(rareStates).toEqual([]);
+    expect(statesBelowMinimum).toEqual([]);
   },
   TIMEOUT_MS,
 );

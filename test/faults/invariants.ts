@@ -48,14 +48,14 @@ export function findWrongDeclarations({ posts }, phone, note, declarations) {
   const recordedCount = posts.filter(
     post => post.phone === phone && post.note === note && post.eventMark,
   ).length;
-  const unfounded = accepted.filter(declaration => {
+  const unrecorded = accepted.filter(declaration => {
     const mark = declaration.eventMark ?? declaration.movementId;
     const event = note.events.find(other => other.mark === mark);
     return !event || !isEventOf(event, declaration, phone.account.vat);
   });
   const sharedMarks = findDuplicates(accepted.map(other => other.movementId ?? other.eventMark));
   return [
-    ...unfounded.map(({ request }) => `${request.action} is accepted without its event`),
+    ...unrecorded.map(({ request }) => `${request.action} is accepted without its event`),
     ...sharedMarks.map(mark => `event ${mark} has two declarations`),
     ...(accepted.length < recordedCount ? ['a recorded declaration is not accepted'] : []),
   ].map(violation => `${phone.name} ${note.mark}: ${violation}`);

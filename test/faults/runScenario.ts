@@ -1,5 +1,5 @@
 import { createFakePlatform } from '../../dev/platform/createFakePlatform';
-import { seedAccount } from '../../dev/seedSampleAccounts';
+import { seedAccount } from '../../dev/seedAccount';
 import { FailureError } from '../../src/domain/failure';
 import { readNote } from '../../src/services/notes/readNote';
 import { FaultyNetwork } from './FaultyNetwork';
@@ -9,7 +9,7 @@ import {
   findLeakedKey,
   findWrongDeclarations,
 } from './invariants';
-import { Ledger } from './Ledger';
+import { ActivityLog } from './ActivityLog';
 import { Phone } from './Phone';
 import { readStoredView, STEPS } from './steps';
 
@@ -21,7 +21,7 @@ async function awaitWithTimers(promise) {
   return result;
 }
 
-async function createWorld(scenario, counts) {
+async function createFixture(scenario, counts) {
   const { acceptsProviderLinks, storageDelayMs } = scenario;
   const { simulator, companies } = createFakePlatform({ acceptsProviderLinks, requestLogLimit: 0 });
   const company = companies[scenario.company];
@@ -31,67 +31,67 @@ async function createWorld(scenario, counts) {
     simulator.addNote(),
   ];
   const network = new FaultyNetwork(simulator, scenario);
-  const ledger = new Ledger(notes, counts);
+  const activityLog = new ActivityLog(notes, counts);
   const phones = ['phone A', 'phone B'].map(
-    name => new Phone(name, network, ledger, storageDelayMs),
+    name => new Phone(name, network, activityLog, storageDelayMs),
   );
   for (const phone of phones) {
     phone.account = await awaitWithTimers(seedAccount(phone.core, company));
   }
-  return { simulator, company, notes, network, ledger, phones };
+  return { simulator, company, notes, network, activityLog, phones };
 }
 
-/** Does not await the step: it runs on beside the following ones, and for ever after a kill. */
-function beginStep(world, step) {
-  const phone = world.phones[step.phoneIndex];
-  const note = world.notes[step.noteIndex];
+/** Does not await the step: it overlaps the following ones, and never settles after a kill. */
+function beginStep(fixture, step) {
+  const phone = fixture.phones[step.phoneIndex];
+  const note = fixture.notes[step.noteIndex];
   const app = { core: phone.core, account: phone.account };
-  STEPS[step.kind]({ ...world, phone, app, note, url: note[step.code] }, step).catch(error => {
+  STEPS[step.kind]({ ...fixture, phone, app, note, url: note[step.code] }, step).catch(error => {
     if (!(error instanceof FailureError && error.failure.kind === 'storageFailed')) {
-      world.ledger.violations.push(`${step.kind} threw ${error.stack}`);
+      fixture.activityLog.violations.push(`${step.kind} threw ${error.stack}`);
     }
   });
 }
 
-/** Reads each note by both of its codes, and compares the phone's declarations with the ledger. */
-async function auditPhone({ notes, ledger }, phone) {
+/** Reads each note by both of its codes, and compares the phone's declarations with the log. */
+async function auditPhone({ notes, activityLog }, phone) {
   const violations = [];
   for (const note of notes.filter(other =>
-    ledger.posts.some(post => post.phone === phone && post.note === other),
+    activityLog.posts.some(post => post.phone === phone && post.note === other),
   )) {
     for (const url of new Set([note.printedUrl, note.qrUrl])) {
       await readNote(phone.core, phone.account, { url });
     }
     const { declarations } = await readStoredView(phone, note.qrUrl);
-    violations.push(...findWrongDeclarations(ledger, phone, note, declarations));
+    violations.push(...findWrongDeclarations(activityLog, phone, note, declarations));
     declarations
       .filter(({ state, eventMark }) => state === 'accepted' && !eventMark)
-      .forEach(() => ledger.countState('acceptedByReconciliation'));
+      .forEach(() => activityLog.countState('acceptedByReconciliation'));
   }
   return violations;
 }
 
-/** Plays `scenario`, adds the states that it reached to `counts`, and returns its violations. */
+/** Runs `scenario`, adds the states that it reached to `counts`, and returns its violations. */
 export async function runScenario(scenario, counts) {
-  const world = await createWorld(scenario, counts);
-  const { ledger, network, phones, company } = world;
+  const fixture = await createFixture(scenario, counts);
+  const { activityLog, network, phones, company } = fixture;
   for (const step of scenario.steps) {
-    beginStep(world, step);
+    beginStep(fixture, step);
     await jest.advanceTimersByTimeAsync(step.pauseMs);
   }
   await jest.advanceTimersByTimeAsync(SETTLE_MS);
 
   network.isReliable = true;
-  const violations = [...findDoubleDeclarations(ledger), ...findFalseResults(ledger)];
+  const violations = [...findDoubleDeclarations(activityLog), ...findFalseResults(activityLog)];
   for (const phone of phones) {
     phone.killApp();
-    violations.push(...(await awaitWithTimers(auditPhone(world, phone))));
+    violations.push(...(await awaitWithTimers(auditPhone(fixture, phone))));
     violations.push(...findLeakedKey(phone, company.apiKey));
   }
-  for (const { request, fault } of ledger.posts.filter(post => post.eventMark)) {
-    ledger.countState(`recorded:${request.action}`);
-    ledger.countState(`recordedWith:${fault}`);
+  for (const { request, fault } of activityLog.posts.filter(post => post.eventMark)) {
+    activityLog.countState(`recorded:${request.action}`);
+    activityLog.countState(`recordedWith:${fault}`);
   }
   jest.clearAllTimers();
-  return [...ledger.violations, ...violations];
+  return [...activityLog.violations, ...violations];
 }

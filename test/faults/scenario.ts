@@ -8,29 +8,29 @@ function pickWeighted(...entries) {
   return fc.oneof(...entries.map(([weight, arbitrary]) => ({ weight, arbitrary })));
 }
 
-function createKind(kind, fields = {}) {
+function buildVariant(kind, fields = {}) {
   return fc.record({ kind: fc.constant(kind), ...fields }, { noNullPrototype: true });
 }
 
 const delayMs = fc.constantFrom(0, 40, 40, 300, 300, 1500, 4000);
 const delays = { requestDelayMs: delayMs, responseDelayMs: delayMs };
 
-const postBehaviour = pickWeighted(
-  [5, createKind('none', delays)],
-  [2, createKind('lostResponse', delays)],
-  [2, createKind('lostRequest', delays)],
-  [1, createKind('recordedWith502', delays)],
-  [4, createKind('recordedLate', { ...delays, lateMs: fc.nat(CHECK_PERIOD_MS - 1) })],
-  [1, createKind('stalledAndRecordedLate', { lateMs: fc.nat(CHECK_PERIOD_MS - 1) })],
-  [1, createKind('stall')],
-  [2, createKind('httpError', { ...delays, status: fc.constantFrom(401, 429, 500, 503, 504) })],
+const postBehavior = pickWeighted(
+  [5, buildVariant('none', delays)],
+  [2, buildVariant('lostResponse', delays)],
+  [2, buildVariant('lostRequest', delays)],
+  [1, buildVariant('recordedWith502', delays)],
+  [4, buildVariant('recordedLate', { ...delays, lateMs: fc.nat(CHECK_PERIOD_MS - 1) })],
+  [1, buildVariant('stalledAndRecordedLate', { lateMs: fc.nat(CHECK_PERIOD_MS - 1) })],
+  [1, buildVariant('stall')],
+  [2, buildVariant('httpError', { ...delays, status: fc.constantFrom(401, 429, 500, 503, 504) })],
 );
 
-const readBehaviour = pickWeighted(
-  [24, createKind('none', delays)],
-  [1, createKind('lostResponse', delays)],
-  [1, createKind('stall')],
-  [1, createKind('httpError', { ...delays, status: fc.constantFrom(429, 500, 503) })],
+const readBehavior = pickWeighted(
+  [24, buildVariant('none', delays)],
+  [1, buildVariant('lostResponse', delays)],
+  [1, buildVariant('stall')],
+  [1, buildVariant('httpError', { ...delays, status: fc.constantFrom(429, 500, 503) })],
 );
 
 const target = {
@@ -48,16 +48,16 @@ const durationMs = fc.constantFrom(5, 50, 1000, 10_000);
 const stopDelayMs = fc.constantFrom(undefined, undefined, 10, 1000);
 
 const step = pickWeighted(
-  [12, createKind('declareFromCard', target)],
-  [7, createKind('resubmitForm', target)],
-  [3, createKind('startBatch', { ...target, stopDelayMs })],
-  [3, createKind('retryBatch', { ...target, stopDelayMs })],
-  [2, createKind('actAsOtherCompany', target)],
-  [1, createKind('removeNote', target)],
-  [1, createKind('goOffline', { ...target, durationMs })],
-  [2, createKind('failStorage', { ...target, durationMs, delayMs })],
-  [1, createKind('killNow', target)],
-  [3, createKind('killLater', { ...target, operationCount: fc.integer({ min: 1, max: 24 }) })],
+  [12, buildVariant('declareFromCard', target)],
+  [7, buildVariant('resubmitForm', target)],
+  [3, buildVariant('startBatch', { ...target, stopDelayMs })],
+  [3, buildVariant('retryBatch', { ...target, stopDelayMs })],
+  [2, buildVariant('actAsOtherCompany', target)],
+  [1, buildVariant('removeNote', target)],
+  [1, buildVariant('goOffline', { ...target, durationMs })],
+  [2, buildVariant('failStorage', { ...target, durationMs, delayMs })],
+  [1, buildVariant('killNow', target)],
+  [3, buildVariant('killLater', { ...target, operationCount: fc.integer({ min: 1, max: 24 }) })],
 );
 
 /** Two phones of one company, three notes, and what the network does to each request in turn. */
@@ -65,7 +65,7 @@ export const scenarioArbitrary = fc.record({
   company: fc.constantFrom('issuer', 'haulier', 'haulier', 'recipient'),
   acceptsProviderLinks: fc.boolean(),
   storageDelayMs: fc.constantFrom(0, 0, 3),
-  postBehaviours: fc.array(postBehaviour, { minLength: 1, maxLength: 8, size: 'max' }),
-  readBehaviours: fc.array(readBehaviour, { minLength: 1, maxLength: 11, size: 'max' }),
+  postBehaviors: fc.array(postBehavior, { minLength: 1, maxLength: 8, size: 'max' }),
+  readBehaviors: fc.array(readBehavior, { minLength: 1, maxLength: 11, size: 'max' }),
   steps: fc.array(step, { minLength: 1, maxLength: 24, size: 'max' }),
 });

@@ -62,21 +62,23 @@ function getResendOfId({ open }, action) {
   return open && needsResendWarning(open, action) ? open.id : undefined;
 }
 
-async function submitForm({ ledger, phone, app }, form) {
+async function submitForm({ activityLog, phone, app }, form) {
   const { url, role, seenMovementIds } = form;
   const request = { ...form.request };
   const resendOfId = getResendOfId(await readStoredView(app, url), request.action);
-  const tap = ledger.recordTap(phone, request, [url], seenMovementIds);
+  const tap = activityLog.recordTap(phone, request, [url], seenMovementIds);
   const intent = { account: app.account, locator: { url }, role, request, seenMovementIds };
   tap.result = await submitDeclaration(app.core, { ...intent, resendOfId });
   tap.isActive = false;
-  ledger.countState(tap.result.declaration?.state ?? tap.result.failure?.kind ?? tap.result.kind);
+  activityLog.countState(
+    tap.result.declaration?.state ?? tap.result.failure?.kind ?? tap.result.kind,
+  );
   if (tap.result.kind === 'sent') {
     await restartNoteRead(app.core, app.account, { url });
   }
 }
 
-function listOffers(note, vat) {
+function listOfferedActions(note, vat) {
   if (!note.state) {
     return [{ role: 'carrier', action: 'start' }];
   }
@@ -86,22 +88,22 @@ function listOffers(note, vat) {
 }
 
 /** After Stop, only the note in progress may still be sent. */
-function tapStop({ ledger, app }, runTap) {
+function tapStop({ activityLog, app }, runTap) {
   if (runTap.isActive) {
     stopBatch(app.core, app.account.id);
     runTap.remainingPostCount = 1;
-    ledger.countState('batchStopped');
+    activityLog.countState('batchStopped');
   }
 }
 
 async function runBatchTargets(context, run, targets, stopDelayMs) {
-  const { ledger, phone, app } = context;
+  const { activityLog, phone, app } = context;
   if (getBatchProgress(app.core, app.account.id)?.isRunning) {
     return;
   }
   const request = { ...run.request };
   const urls = targets.map(({ item }) => item.url);
-  const tap = ledger.recordTap(phone, request, urls);
+  const tap = activityLog.recordTap(phone, request, urls);
   if (stopDelayMs !== undefined) {
     setTimeout(() => tapStop(context, tap), stopDelayMs);
   }
@@ -109,12 +111,12 @@ async function runBatchTargets(context, run, targets, stopDelayMs) {
   tap.isActive = false;
 }
 
-/** What users, other companies and the phone itself do. Each follows the screen that it stands for. */
+/** What users, other companies and the phone itself do. Each follows the logic of its screen. */
 export const STEPS = {
   async declareFromCard(context, { choice }) {
     const { phone, app, url } = context;
     const view = await scanNote(app, url);
-    const offer = view && pickOption(listOffers(view.note, app.account.vat), choice);
+    const offer = view && pickOption(listOfferedActions(view.note, app.account.vat), choice);
     if (!offer) {
       return;
     }
@@ -154,14 +156,14 @@ export const STEPS = {
 
   /** "Resume" and "Retry failed". */
   async retryBatch(context, { stopDelayMs }) {
-    const { ledger, app } = context;
+    const { activityLog, app } = context;
     const { run } = await app.core.store.read(records.batchWork(app.account.id));
     const targets = [];
     for (const item of run?.items ?? []) {
       const view = await readStoredView(app, item.url);
       const result = getBatchResult(run.id, item, view.declarations, Date.now());
       if (result.state === 'pending' || isRetryable(result)) {
-        ledger.countState(`batchRetry:${result.state}`);
+        activityLog.countState(`batchRetry:${result.state}`);
         targets.push({ item, resendOfId: getResendOfId(view, run.request.action) });
       }
     }

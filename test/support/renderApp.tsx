@@ -2,7 +2,7 @@ import { act, render, screen } from '@testing-library/react-native';
 import { SafeAreaFrameContext, SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import App from '../../App';
 import { createFakePlatform } from '../../dev/platform/createFakePlatform';
-import { seedAccount } from '../../dev/seedSampleAccounts';
+import { seedAccount } from '../../dev/seedAccount';
 import { createAppProcess } from '../../dev/services/createAppProcess';
 import { createMemoryServices } from '../../dev/services/createMemoryServices';
 import { createAppCore } from '../../src/services/AppCore';

@@ -159,7 +159,7 @@ export class MyDataSimulator {
     storedNote.status = 'UnderInspection';
   }
 
-  /** The company's ERP uses up the key's document calls for the next 300 s. */
+  /** The company's ERP exhausts the key's document calls for the next 300 s. */
   exhaustDocumentLimit({ apiUser }: Pick<Company, 'apiUser'>): void {
     this.state.documentRateLimit.exhaustCalls(apiUser);
   }

@@ -8,7 +8,7 @@ type DerivedField = 'mark' | 'printedUrl' | 'documentVisibleAt' | 'events' | 'ca
 export interface NoteOptions extends Partial<Omit<SimulatedNote, DerivedField>> {
   /** A provider link of any shape. `provider` then defaults to `xml`. */
   providerUrl?: string;
-  /** The document calls omit the note for this long. `Infinity` hides it for good. */
+  /** The document calls omit the note for this long. `Infinity` hides it permanently. */
   documentDelayMs?: number;
 }
 

@@ -24,11 +24,11 @@ export type Fault =
   | { kind: 'recordedLate'; delayMs: number };
 
 export interface FaultScope {
-  /** Defaults to `any`, which includes provider requests. */
-  call?: Call | 'any';
+  /** Without it every request matches, those to providers included. */
+  call?: Call;
   /** Only requests that address this note. */
   note?: { mark: string };
-  /** The number of matching requests that fail. Without it the fault stands until removed. */
+  /** The number of matching requests that fail. Without it the fault applies until it is removed. */
   count?: number;
 }
 
@@ -65,8 +65,7 @@ export class FaultList {
   takeFault(call: Call, noteMark: string | undefined): Fault | undefined {
     const rule = Array.from(this.rules).find(
       ({ scope }) =>
-        [undefined, 'any', call].includes(scope.call) &&
-        (!scope.note || scope.note.mark === noteMark),
+        (!scope.call || scope.call === call) && (!scope.note || scope.note.mark === noteMark),
     );
     if (rule && --rule.remainingCount === 0) {
       this.rules.delete(rule);

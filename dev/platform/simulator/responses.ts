@@ -1,6 +1,6 @@
 import { SCHEMA_NAMESPACES, writeDocument, writeElement, writeField } from './xml/elements';
 
-export const XML_CONTENT_TYPE = 'application/xml; charset=utf-8';
+const XML_CONTENT_TYPE = 'application/xml; charset=utf-8';
 
 export interface SimulatedResponse {
   status: number;

@@ -4,10 +4,6 @@ export interface SimulatorSettings {
   latencyMs: number;
   /** Whether AADE accepts a provider's link as `qrUrl`. */
   acceptsProviderLinks: boolean;
-  /** `IN_TRANSIT`, `InTransit` or `3`. */
-  statusFormat: 'upperCase' | 'documented' | 'number';
-  /** Whether each XML response arrives escaped inside a `<string>` element. */
-  wrapsResponses: boolean;
   documentPageSize: number;
   /** Whether documents carry `invoiceDeliveryStatus` and `deliveryLifecycle`. */
   documentsIncludeStatus: boolean;
@@ -20,8 +16,6 @@ export interface SimulatorSettings {
 export const DEFAULT_SETTINGS: SimulatorSettings = {
   latencyMs: 0,
   acceptsProviderLinks: true,
-  statusFormat: 'upperCase',
-  wrapsResponses: false,
   documentPageSize: 100,
   documentsIncludeStatus: false,
   documentsIncludeQrUrl: true,

@@ -16,7 +16,7 @@ export interface Transmission {
   processRequest(): SimulatedResponse;
 }
 
-/** Plays the network: half of the latency passes before the server has the request, half after. */
+/** Simulates the network: half of the latency passes before the server has the request, half after. */
 export async function transmitRequest(transmission: Transmission): Promise<SimulatedResponse> {
   const { latencyMs, fault, signal, processRequest } = transmission;
   if (fault?.kind === 'offline') {

@@ -10,10 +10,10 @@ const POLL_INTERVAL_MS = 200;
 export function usePhoneHandle(
   frameRef: RefObject<HTMLIFrameElement | null>,
 ): PhoneHandle | undefined {
-  const [, renderAgain] = useReducer((count: number) => count + 1, 0);
+  const [, forceRender] = useReducer((count: number) => count + 1, 0);
 
   useEffect(() => {
-    const timer = setInterval(renderAgain, POLL_INTERVAL_MS);
+    const timer = setInterval(forceRender, POLL_INTERVAL_MS);
     return () => clearInterval(timer);
   }, []);
 

@@ -67,7 +67,7 @@ export async function startPhone(
   }
   simulator.settings.latencyMs = options.latencyMs;
   services.system.locale = options.locale;
-  camera.permission = options.cameraPermission;
+  camera.permission = options.initialPermission;
   restartApp();
   return handle;
 }

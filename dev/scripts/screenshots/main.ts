@@ -32,7 +32,7 @@ const SCENES = [
 const SETTLE_MS = 450;
 const RENDER_MS = 60;
 const STEP_TIMEOUT_MS = 60_000;
-const LOOKS = ['light', 'dark', 'large'] as const;
+const VARIANTS = ['light', 'dark', 'large'] as const;
 
 interface Device {
   name: string;
@@ -45,17 +45,17 @@ const DEVICES: Device[] = (['en', 'el'] as const).flatMap(language => [
   { name: `${language}-320`, language, size: { width: 320, height: 568 } },
 ]);
 
-/** The page's clock stands still meanwhile, so that all three pictures show the same moment. */
-async function captureLooks(page: Page, device: Device, fileName: string): Promise<void> {
-  for (const look of LOOKS) {
-    await page.emulateMedia({ colorScheme: look === 'dark' ? 'dark' : 'light' });
+/** The page's clock is stopped meanwhile, so that all three screenshots show the same moment. */
+async function captureVariants(page: Page, device: Device, fileName: string): Promise<void> {
+  for (const variant of VARIANTS) {
+    await page.emulateMedia({ colorScheme: variant === 'dark' ? 'dark' : 'light' });
     await page.waitForTimeout(RENDER_MS);
-    await emulateLargeText(page, look === 'large');
+    await emulateLargeText(page, variant === 'large');
     // A changed layout is measured in a timer.
     await page.waitForTimeout(RENDER_MS);
     await page.clock.runFor(1);
     await page.screenshot({
-      path: path.join(OUTPUT_DIRECTORY, `${device.name}-${look}`, fileName),
+      path: path.join(OUTPUT_DIRECTORY, `${device.name}-${variant}`, fileName),
     });
   }
   await emulateLargeText(page, false);
@@ -81,7 +81,7 @@ async function playScene(
   try {
     await scene.play(new PhoneDriver(page, device.language), async (name, settleMs = SETTLE_MS) => {
       const fileName = `${prefix}${String.fromCharCode(97 + captureCount++)}-${name}.png`;
-      await clock.runStopped(settleMs, () => captureLooks(page, device, fileName));
+      await clock.runStopped(settleMs, () => captureVariants(page, device, fileName));
     });
   } catch (error) {
     errors.push(String(error));
@@ -110,8 +110,8 @@ async function takeScreenshots(): Promise<void> {
   );
   for (const device of devices) {
     await Promise.all(
-      LOOKS.map(look =>
-        writeContactSheets(browser, path.join(OUTPUT_DIRECTORY, `${device.name}-${look}`)),
+      VARIANTS.map(variant =>
+        writeContactSheets(browser, path.join(OUTPUT_DIRECTORY, `${device.name}-${variant}`)),
       ),
     );
   }

@@ -31,7 +31,7 @@ beforeEach(async () => {
   note = phone.simulator.addNote({ provider: 'xml' });
 });
 
-describe("an unconfirmed start by the provider's link holds back AADE's code", () => {
+describe("an unconfirmed start by the provider's link blocks AADE's code", () => {
   test('while the note is hidden', async () => {
     await takeGoodsWithoutAnswer(note.printedUrl);
     expect(await takeGoods(note.qrUrl)).toEqual({ kind: 'blocked' });
@@ -55,7 +55,7 @@ describe("an unconfirmed start by the provider's link holds back AADE's code", (
   });
 });
 
-test('a refused read that the other code has overtaken starts nothing', async () => {
+test('a refused read that predates the start by the other code starts nothing', async () => {
   phone.simulator.settings.latencyMs = 10_000;
   const slowSubmission = takeGoods(note.qrUrl);
   await jest.advanceTimersByTimeAsync(6000);
@@ -66,12 +66,12 @@ test('a refused read that the other code has overtaken starts nothing', async ()
   expect(await slowSubmission).toEqual({ kind: 'blocked' });
 });
 
-test('an accepted start holds back no other note', async () => {
+test('an accepted start blocks no other note', async () => {
   await takeGoods(note.printedUrl);
   expect((await takeGoods(phone.simulator.addNote().qrUrl)).kind).toBe('sent');
 });
 
-test('an unconfirmed start holds back no note on the same host', async () => {
+test('an unconfirmed start blocks no note on the same host', async () => {
   await takeGoodsWithoutAnswer(note.qrUrl);
   expect((await takeGoods(phone.simulator.addNote().qrUrl)).kind).toBe('sent');
 });

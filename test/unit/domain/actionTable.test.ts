@@ -7,20 +7,20 @@ import { START_REQUEST } from './builders';
 const { issuer, haulier, recipient } = COMPANIES;
 const BOXES = [{ type: 2, quantity: 1 }];
 
-const startBy = actor => (simulator, note) => simulator.registerTransfer(note, actor);
-const deliverBy =
+const createStartStep = actor => (simulator, note) => simulator.registerTransfer(note, actor);
+const createDeliveryStep =
   (actor, outcome = 'FULL') =>
   (simulator, note) =>
     simulator.confirmOutcome(note, actor, {
       outcome,
       packages: outcome === 'PARTIAL' ? BOXES : [],
     });
-const reject = (simulator, note) => simulator.rejectNote(note, recipient);
+const rejectNote = (simulator, note) => simulator.rejectNote(note, recipient);
 const confirmReturn = (simulator, note) => simulator.confirmReturn(note, issuer);
-const cancel = (simulator, note) => simulator.cancelNote(note);
-const inspect = (simulator, note) => simulator.recordUnlistedEvent(note, haulier);
-const start = startBy(haulier);
-const fail = deliverBy(haulier, 'NONE');
+const cancelNote = (simulator, note) => simulator.cancelNote(note);
+const recordInspection = (simulator, note) => simulator.recordUnlistedEvent(note, haulier);
+const startAsHaulier = createStartStep(haulier);
+const failAsHaulier = createDeliveryStep(haulier, 'NONE');
 
 /** The expected actions of the issuer, the carrier and the recipient. */
 const TABLE = {
@@ -39,16 +39,16 @@ const TABLE = {
 };
 
 function listCarrierCases(variant, carrier, options = {}) {
-  const begin = startBy(carrier);
-  const failDelivery = deliverBy(carrier, 'NONE');
+  const startTransport = createStartStep(carrier);
+  const failDelivery = createDeliveryStep(carrier, 'NONE');
   return [
     ['issued', []],
-    ['inTransit', [begin]],
-    ['partiallyDelivered', [begin, deliverBy(carrier, 'PARTIAL')]],
-    ['deliveryFailed', [begin, failDelivery]],
-    ['rejected', [begin, reject]],
-    ['returning', [begin, failDelivery, begin]],
-    ['returned', [begin, failDelivery, confirmReturn]],
+    ['inTransit', [startTransport]],
+    ['partiallyDelivered', [startTransport, createDeliveryStep(carrier, 'PARTIAL')]],
+    ['deliveryFailed', [startTransport, failDelivery]],
+    ['rejected', [startTransport, rejectNote]],
+    ['returning', [startTransport, failDelivery, startTransport]],
+    ['returned', [startTransport, failDelivery, confirmReturn]],
   ].map(([status, history]) => ({ variant, status, history, carrier, options }));
 }
 
@@ -56,62 +56,70 @@ const CASES = [
   ...listCarrierCases('named haulier', haulier),
   ...listCarrierCases('own van', issuer),
   ...listCarrierCases('collecting recipient', recipient),
-  { variant: 'named haulier', status: 'delivered', history: [start, deliverBy(haulier)] },
+  {
+    variant: 'named haulier',
+    status: 'delivered',
+    history: [startAsHaulier, createDeliveryStep(haulier)],
+  },
   {
     variant: 'own van',
     status: 'delivered',
-    history: [startBy(issuer), deliverBy(issuer)],
+    history: [createStartStep(issuer), createDeliveryStep(issuer)],
     carrier: issuer,
   },
-  { variant: 'named haulier', status: 'received', history: [start, deliverBy(recipient)] },
-  { variant: 'named haulier', status: 'cancelled', history: [cancel] },
-  { variant: 'named haulier', status: 'unknown', history: [start, inspect] },
+  {
+    variant: 'named haulier',
+    status: 'received',
+    history: [startAsHaulier, createDeliveryStep(recipient)],
+  },
+  { variant: 'named haulier', status: 'cancelled', history: [cancelNote] },
+  { variant: 'named haulier', status: 'unknown', history: [startAsHaulier, recordInspection] },
   {
     variant: 'rejected after delivery',
     status: 'rejected',
-    history: [start, deliverBy(haulier), reject],
+    history: [startAsHaulier, createDeliveryStep(haulier), rejectNote],
   },
   {
     variant: 'rejected before transport',
     status: 'rejected',
-    history: [reject],
+    history: [rejectNote],
     overrides: { carrier: [] },
   },
   {
     variant: 'earlier carrier',
     status: 'inTransit',
-    history: [start, startBy(PARTIES.ferryLine)],
+    history: [startAsHaulier, createStartStep(PARTIES.ferryLine)],
     overrides: { carrier: ['transfer'] },
   },
   {
     variant: 'earlier carrier',
     status: 'returning',
-    history: [start, fail, startBy(PARTIES.ferryLine)],
+    history: [startAsHaulier, failAsHaulier, createStartStep(PARTIES.ferryLine)],
   },
   {
     variant: 'non-obligated recipient',
     status: 'inTransit',
-    history: [start],
+    history: [startAsHaulier],
     options: { isRecipientNonObligated: true },
     overrides: { recipient: ['reject'] },
   },
   {
     variant: 'non-obligated recipient',
     status: 'completed',
-    history: [start, deliverBy(haulier)],
+    history: [startAsHaulier, createDeliveryStep(haulier)],
     options: { isRecipientNonObligated: true },
   },
   {
     variant: 'type 9.2',
     status: 'inTransit',
-    history: [start],
+    history: [startAsHaulier],
     options: { invoiceType: '9.2' },
     overrides: { issuer: ['transfer', 'return'] },
   },
   {
     variant: 'reverse note',
     status: 'inTransit',
-    history: [start],
+    history: [startAsHaulier],
     options: { isReverse: true },
     overrides: { issuer: ['transfer', 'return'] },
   },

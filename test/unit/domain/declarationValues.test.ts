@@ -26,7 +26,7 @@ describe('defaults', () => {
     expect(getDefaults('start', issuedNote)).toMatchObject({ ...TRUCK, carrierVat: HAULIER });
   });
 
-  test("the note's vehicle goes before the account's", () => {
+  test("the note's vehicle has priority over the account's", () => {
     const note = buildNote('issued', [], { content: buildContent({ vehiclePlate: 'HKP4821' }) });
     expect(getDefaults('start', note).vehiclePlate).toBe('HKP4821');
   });
@@ -36,7 +36,7 @@ describe('defaults', () => {
     expect(getDefaults('transfer', note).vehiclePlate).toBe('');
   });
 
-  test('the packages last declared go before those on the document', () => {
+  test('the packages last declared have priority over those on the document', () => {
     const start = buildMovement('start', HAULIER, { packages: [{ kind: 'pallet', count: 3 }] });
     expect(getDefaults('delivery', buildNote('inTransit', [start], { content })).packages).toEqual([
       { kind: 'pallet', title: '', count: '3', declaredCount: 3 },

@@ -2,7 +2,7 @@ import { getProgressTrack } from '../../../src/domain/progressTrack';
 import { buildMovement, buildNote, HAULIER, ISSUER, RECIPIENT } from './builders';
 
 const start = buildMovement('start', HAULIER);
-const deliver = outcome => buildMovement('delivery', HAULIER, { outcome });
+const buildDelivery = outcome => buildMovement('delivery', HAULIER, { outcome });
 const receipt = buildMovement('receiptConfirm', RECIPIENT);
 const rejection = buildMovement('reject', RECIPIENT);
 const returned = buildMovement('return', ISSUER);
@@ -18,21 +18,21 @@ function formatTrack({ steps, currentStep }) {
 test.each([
   ['issued', '[issued] (inTransit) (delivered) (received)', []],
   ['inTransit', 'issued [inTransit] (delivered) (received)', [start]],
-  ['delivered', 'issued inTransit [delivered] (received)', [start, deliver('full')]],
-  ['received', 'issued inTransit delivered [received]', [start, deliver('full'), receipt]],
+  ['delivered', 'issued inTransit [delivered] (received)', [start, buildDelivery('full')]],
+  ['received', 'issued inTransit delivered [received]', [start, buildDelivery('full'), receipt]],
   ['received', 'issued inTransit (delivered) [received]', [start, receipt]],
   ['completed', 'issued (inTransit) (delivered) [completed]', []],
   [
     'partiallyDelivered',
     'issued inTransit [partiallyDelivered] (return)',
-    [start, deliver('partial')],
+    [start, buildDelivery('partial')],
   ],
   ['rejected', 'issued (inTransit) [rejected] (return)', [rejection]],
-  ['returning', 'issued inTransit deliveryFailed [return]', [start, deliver('failed')]],
+  ['returning', 'issued inTransit deliveryFailed [return]', [start, buildDelivery('failed')]],
   [
     'returned',
     'issued inTransit rejected [return]',
-    [start, deliver('partial'), rejection, returned],
+    [start, buildDelivery('partial'), rejection, returned],
   ],
   ['returned', 'issued inTransit [return]', [start, returned]],
   ['cancelled', 'issued [cancelled]', []],

@@ -24,7 +24,7 @@ describe('a declaration', () => {
     },
   );
 
-  test("that is turned down gives AADE's code and message", async () => {
+  test("that is refused gives AADE's code and message", async () => {
     expect(await catchFailure(declareStart(readFixture('declarationRefused')))).toEqual({
       kind: 'refused',
       code: '809',

@@ -160,12 +160,17 @@ describe('the history', () => {
     ]);
   });
 
-  test('gives identical events without a MARK distinct ids that survive a later event', () => {
+  describe('with identical events without a MARK', () => {
     const event = { ...TRANSFER, at: '2026-09-14T07:00:00Z' };
     const getIds = events => parseState('3', events).movements.map(movement => movement.id);
-    const ids = getIds([event, event]);
-    expect(new Set(ids).size).toBe(2);
-    expect(getIds([event, event, DELIVERY]).slice(1)).toEqual(ids);
+
+    test('gives them distinct ids', () => {
+      expect(new Set(getIds([event, event])).size).toBe(2);
+    });
+
+    test('keeps their ids after a later event', () => {
+      expect(getIds([event, event, DELIVERY]).slice(1)).toEqual(getIds([event, event]));
+    });
   });
 
   test.each([

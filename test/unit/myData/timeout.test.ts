@@ -3,7 +3,7 @@ import { readFixture } from '../../fixtures/myData/readFixture';
 import { catchFailure, createResponse } from './stubFetch';
 import { createClient, CREDENTIALS, NOTE } from './testClient';
 
-const stallForever = () => new Promise(() => {});
+const createPendingPromise = () => new Promise(() => {});
 
 function readNote(fetch) {
   const client = new MyDataClient({ environment: 'production', fetch });
@@ -14,8 +14,8 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 test.each([
-  ['a fetch that ignores the abort', stallForever],
-  ['a body that stalls', async url => ({ ...createResponse(url), text: stallForever })],
+  ['a fetch that ignores the abort', createPendingPromise],
+  ['a body that stalls', async url => ({ ...createResponse(url), text: createPendingPromise })],
   [
     'a fetch that rejects on abort',
     (_, { signal }) =>
@@ -33,7 +33,7 @@ test.each([
 });
 
 test('a timeout aborts the request', async () => {
-  const fetch = jest.fn(stallForever);
+  const fetch = jest.fn(createPendingPromise);
   readNote(fetch);
   await jest.advanceTimersByTimeAsync(20_000);
   expect(fetch.mock.calls[0][1].signal.aborted).toBe(true);

@@ -6,7 +6,7 @@ function requestOutgoing(query = '') {
   return sendRequest(simulator, issuer, `RequestTransmittedDocs?mark=0${query}`);
 }
 
-async function useAllDocumentCalls() {
+async function exhaustDocumentCalls() {
   for (let index = 0; index < 11; index++) {
     expect((await requestOutgoing()).status).toBe(200);
   }
@@ -22,7 +22,7 @@ afterEach(() => {
 });
 
 test('the twelfth document call in 300 s gets 429 with the remaining seconds', async () => {
-  await useAllDocumentCalls();
+  await exhaustDocumentCalls();
   jest.advanceTimersByTime(2000);
 
   const response = await sendRequest(simulator, issuer, 'RequestDocs?mark=0');
@@ -31,14 +31,14 @@ test('the twelfth document call in 300 s gets 429 with the remaining seconds', a
 });
 
 test('the limit ends after 300 s', async () => {
-  await useAllDocumentCalls();
+  await exhaustDocumentCalls();
   jest.advanceTimersByTime(300_000);
 
   expect((await requestOutgoing()).status).toBe(200);
 });
 
 test('each API user has its own limit', async () => {
-  await useAllDocumentCalls();
+  await exhaustDocumentCalls();
 
   expect((await sendRequest(simulator, recipient, 'RequestDocs?mark=0')).status).toBe(200);
 });

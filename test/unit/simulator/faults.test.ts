@@ -17,7 +17,7 @@ async function getHttpStatus(requestedNote = note) {
   return (await requestStatus(simulator, issuer, requestedNote)).status;
 }
 
-test('a standing fault applies until it is removed', async () => {
+test('a fault without a count applies until it is removed', async () => {
   const removeFault = simulator.addFault({ kind: 'httpError', status: 503 });
   expect([await getHttpStatus(), await getHttpStatus()]).toEqual([503, 503]);
 

@@ -1,12 +1,10 @@
+import { createFakePlatform } from '../../../dev/platform/createFakePlatform';
 import { COMPANIES } from '../../../dev/platform/samples/companies';
-import { MyDataSimulator } from '../../../dev/platform/simulator/MyDataSimulator';
 
 export const { issuer, haulier, recipient } = COMPANIES;
 
 export function createSimulator(settings?) {
-  const simulator = new MyDataSimulator(settings);
-  Object.values(COMPANIES).forEach(company => simulator.addCompany(company));
-  return simulator;
+  return createFakePlatform(settings).simulator;
 }
 
 export async function sendRequest(simulator, company, path, { body, signal }: any = {}) {

@@ -2,7 +2,7 @@ import { saveAccountForm } from '../../../src/services/accounts/saveAccountForm'
 import { queryKeys } from '../../../src/services/queryKeys';
 import { records } from '../../../src/services/storage/records';
 import fixture from '../../fixtures/storage/format1.json';
-import { createPhone, failWrites } from './testPhone';
+import { createPhone, failWrites, FIXTURE_ENTRIES } from './testPhone';
 
 const [inactive, active] = fixture.accounts;
 let phone;
@@ -14,20 +14,25 @@ const buildValues = ({ label, vat, apiUser }) => ({ label, vat, apiUser, apiKey:
 
 beforeEach(async () => {
   jest.useFakeTimers();
-  phone = createPhone(
-    Object.fromEntries(Object.entries(fixture).map(([key, value]) => [key, JSON.stringify(value)])),
-  );
+  phone = createPhone(FIXTURE_ENTRIES);
   fixture.accounts.forEach(({ keyRef }) => phone.keychain.values.set(keyRef, 'key'));
   await phone.launchApp();
 });
 
 describe('deleting an account', () => {
-  test('removes its key, records and queries', async () => {
+  test('removes its key', async () => {
+    await phone.core.accounts.removeAccount(active);
+    expect(listKeyRefs()).toEqual([inactive.keyRef]);
+  });
+
+  test('removes its records', async () => {
+    await phone.core.accounts.removeAccount(active);
+    expect(listKeys(active)).toEqual([]);
+  });
+
+  test('removes its queries', async () => {
     await phone.core.notes.readIndex(active);
     await phone.core.accounts.removeAccount(active);
-
-    expect(listKeyRefs()).toEqual([inactive.keyRef]);
-    expect(listKeys(active)).toEqual([]);
     expect(
       phone.core.queryClient.getQueriesData({ queryKey: queryKeys.account(active.id) }),
     ).toEqual([]);
@@ -67,10 +72,14 @@ describe('deleting an account', () => {
 });
 
 describe('saving an account', () => {
-  test('a new key replaces the old one and keeps the records', async () => {
-    const keys = listKeys(active);
+  test('a new key replaces the old one', async () => {
     const saved = await phone.core.accounts.saveAccount(buildValues(active), active);
     expect(listKeyRefs()).toEqual([inactive.keyRef, saved.keyRef]);
+  });
+
+  test('a new key keeps the records', async () => {
+    const keys = listKeys(active);
+    const saved = await phone.core.accounts.saveAccount(buildValues(active), active);
     expect(listKeys(saved)).toEqual(keys);
   });
 
@@ -126,7 +135,7 @@ describe('an orphaned key', () => {
     expect(listKeyRefs()).toHaveLength(3);
   });
 
-  test('stays after a start-up with a damaged account list', async () => {
+  test('stays after a start-up with a corrupt account list', async () => {
     phone.storage.values.set('accounts', '[');
     await phone.launchApp();
     await phone.core.accounts.removeOrphanedKeys();
@@ -135,7 +144,7 @@ describe('an orphaned key', () => {
 
   test.each([
     ['fails', storage => Object.assign(storage, { failsReads: true })],
-    ['is damaged', storage => storage.values.set('accounts', '[')],
+    ['is corrupt', storage => storage.values.set('accounts', '[')],
   ])('stays when a later read of the list %s', async (_name, breakStorage) => {
     breakStorage(phone.storage);
     phone.core.queryClient.clear();

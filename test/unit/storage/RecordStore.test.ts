@@ -28,7 +28,7 @@ test('a read that began before a write does not restore the old value', async ()
   expect(await store.read(record)).toEqual(['new']);
 });
 
-test('a failed commit is not shown', async () => {
+test('a failed commit is not cached', async () => {
   storage.failsWrites = true;
   await expect(store.commit(record, ['new'])).rejects.toMatchObject({
     failure: { kind: 'storageFailed' },
@@ -36,7 +36,7 @@ test('a failed commit is not shown', async () => {
   expect(await store.read(record)).toEqual([]);
 });
 
-test('a failed read does not pass for an absent record', async () => {
+test('a failed read is not reported as an absent record', async () => {
   storage.failsReads = true;
   await expect(store.read(record)).rejects.toMatchObject({ failure: { kind: 'storageFailed' } });
 });

@@ -1,11 +1,9 @@
 import { records } from '../../../src/services/storage/records';
 import fixture from '../../fixtures/storage/format1.json';
-import { createPhone } from './testPhone';
+import { createPhone, FIXTURE_ENTRIES } from './testPhone';
 
 // The stores wrote the fixture. Once format 1 is released, a failure here calls for a migration.
-const ENTRIES = Object.fromEntries(
-  Object.entries(fixture).map(([key, value]) => [key, JSON.stringify(value)]),
-);
+
 const KINDS_BY_NAME = { index: 'noteIndex', listed: 'listedContent', batch: 'batchWork' };
 
 function parseKey(key) {
@@ -38,21 +36,22 @@ test('the fixture holds every kind of record', () => {
 });
 
 test('format 1 opens whole', async () => {
-  expect(await openEntries(ENTRIES)).toEqual(fixture);
+  expect(await openEntries(FIXTURE_ENTRIES)).toEqual(fixture);
 });
 
 describe.each([
   ['truncated', text => text.slice(0, -1)],
   ['of another shape', () => '[{"id":1}]'],
-])('a record that is %s', (_name, corrupt) => {
-  const openWithCorrupt = key => openEntries({ ...ENTRIES, [key]: corrupt(ENTRIES[key]) });
+])('a record that is %s', (_name, corruptText) => {
+  const openWithCorruptRecord = key =>
+    openEntries({ ...FIXTURE_ENTRIES, [key]: corruptText(FIXTURE_ENTRIES[key]) });
 
   test.each(ONE_OF_EACH_KIND)('loses nothing else: $kind', async ({ key }) => {
-    expect({ ...(await openWithCorrupt(key)), [key]: fixture[key] }).toEqual(fixture);
+    expect({ ...(await openWithCorruptRecord(key)), [key]: fixture[key] }).toEqual(fixture);
   });
 
   test('is rebuilt from the profiles: accounts', async () => {
-    const { accounts } = await openWithCorrupt('accounts');
+    const { accounts } = await openWithCorruptRecord('accounts');
     const expected = fixture.accounts.map(account => ({
       ...account,
       isActive: expect.any(Boolean),
@@ -62,14 +61,14 @@ describe.each([
 
   test('is rebuilt from the notes: noteIndex', async () => {
     const { key } = ONE_OF_EACH_KIND.find(({ kind }) => kind === 'noteIndex');
-    expect((await openWithCorrupt(key))[key]).toEqual(fixture[key]);
+    expect((await openWithCorruptRecord(key))[key]).toEqual(fixture[key]);
   });
 });
 
 test("one bad declaration leaves the note's others", async () => {
   const { key } = RECORDS.find(({ kind }) => kind === 'declarations');
   const text = JSON.stringify([{ id: 1 }, ...fixture[key]]);
-  expect((await openEntries({ ...ENTRIES, [key]: text }))[key]).toEqual(fixture[key]);
+  expect((await openEntries({ ...FIXTURE_ENTRIES, [key]: text }))[key]).toEqual(fixture[key]);
 });
 
 test('a newer format is left untouched', async () => {

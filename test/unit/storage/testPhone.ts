@@ -1,10 +1,16 @@
 import { createFakePlatform } from '../../../dev/platform/createFakePlatform';
-import { seedAccount } from '../../../dev/seedSampleAccounts';
+import { seedAccount } from '../../../dev/seedAccount';
 import { createAppProcess } from '../../../dev/services/createAppProcess';
 import { createMemoryKeychain } from '../../../dev/services/memoryKeychain';
 import { createMemoryStorage } from '../../../dev/services/memoryStorage';
 import { createAppCore } from '../../../src/services/AppCore';
 import { openStorage } from '../../../src/services/storage/openStorage';
+import fixture from '../../fixtures/storage/format1.json';
+
+/** The format 1 fixture as storage holds it: JSON text by key. */
+export const FIXTURE_ENTRIES = Object.fromEntries(
+  Object.entries(fixture).map(([key, value]) => [key, JSON.stringify(value)]),
+);
 
 /** A phone without screens. Use fake timers, because the query cache leaves timers behind. */
 export function createPhone(entries = {}) {

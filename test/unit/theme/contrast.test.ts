@@ -30,9 +30,11 @@ const OUTLINE_PAIRS = [
   ['success', 'surface'],
 ];
 
-test('the ratio is 21 for black on white, and 4.54 for #767676 on white', () => {
-  expect(getContrastRatio('#000000', '#FFFFFF')).toBeCloseTo(21);
-  expect(getContrastRatio('#767676', '#FFFFFF')).toBeCloseTo(4.54);
+test.each([
+  ['#000000', 21],
+  ['#767676', 4.54],
+])('the ratio of %s on white is %d', (color, expectedRatio) => {
+  expect(getContrastRatio(color, '#FFFFFF')).toBeCloseTo(expectedRatio);
 });
 
 describe.each([

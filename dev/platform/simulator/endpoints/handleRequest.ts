@@ -4,10 +4,8 @@ import type { Company } from '../model';
 import {
   createBusinessErrorResponse,
   createHttpErrorResponse,
-  XML_CONTENT_TYPE,
   type SimulatedResponse,
 } from '../responses';
-import { wrapInStringElement } from '../xml/elements';
 import { handleDeclarationRequest } from './handleDeclarationRequest';
 import { handleDocumentsRequest } from './handleDocumentsRequest';
 import { handleGroupRequest } from './handleGroupRequest';
@@ -28,10 +26,7 @@ export function handleRequest(state: ServerState, request: SimulatedRequest): Si
     return createHttpErrorResponse(isKeyOfAnotherUser ? 401 : 403);
   }
 
-  const response = callEndpoint(state, caller, request);
-  return state.settings.wrapsResponses && response.headers['content-type'] === XML_CONTENT_TYPE
-    ? { ...response, body: wrapInStringElement(response.body) }
-    : response;
+  return callEndpoint(state, caller, request);
 }
 
 function callEndpoint(

@@ -15,7 +15,7 @@ export function handleStatusRequest(
   if (qrUrl) {
     return mark || issuerVatNumber
       ? createTextResponse(400, 'qrUrl cannot be combined with mark or issuerVatNumber')
-      : createStatusResponse(state, caller, resolveQueryQrUrl(state, qrUrl));
+      : createStatusResponse(caller, resolveQueryQrUrl(state, qrUrl));
   }
   if (!mark) {
     return createTextResponse(400, 'Please pass mark in the request parameters or body');
@@ -24,14 +24,10 @@ export function handleStatusRequest(
   if (note.issuer.vat !== (issuerVatNumber ?? caller.vat)) {
     throw new BusinessError(104);
   }
-  return createStatusResponse(state, caller, note);
+  return createStatusResponse(caller, note);
 }
 
-function createStatusResponse(
-  state: ServerState,
-  caller: Company,
-  note: SimulatedNote,
-): SimulatedResponse {
+function createStatusResponse(caller: Company, note: SimulatedNote): SimulatedResponse {
   const { mark, invoiceType } = note;
   if (!note.isDeliveryNote) {
     throw new BusinessError(805, { method: 'GetDeliveryNoteStatus', mark, invoiceType });
@@ -39,7 +35,7 @@ function createStatusResponse(
   if (!isParty(note, caller.vat)) {
     return createTextResponse(401, 'User is not authorized to view this delivery note');
   }
-  return createXmlResponse(writeStatusResponse(note, state.settings.statusFormat));
+  return createXmlResponse(writeStatusResponse(note));
 }
 
 function isParty(note: SimulatedNote, vat: string): boolean {

@@ -1,4 +1,4 @@
-export const XML_DECLARATION = '<?xml version="1.0" encoding="utf-8"?>';
+const XML_DECLARATION = '<?xml version="1.0" encoding="utf-8"?>';
 export const SCHEMA_NAMESPACES =
   'xmlns:xsi="http://www.w3.org/2001/XMLSchema-instance" xmlns:xsd="http://www.w3.org/2001/XMLSchema"';
 
@@ -18,8 +18,4 @@ export function writeElement(name: string, children: (string | false | undefined
 
 export function writeDocument(rootName: string, namespaces: string, children: string[]): string {
   return `${XML_DECLARATION}\r\n<${rootName} ${namespaces}>${children.join('')}</${rootName}>`;
-}
-
-export function wrapInStringElement(xml: string): string {
-  return `<string xmlns="http://schemas.microsoft.com/2003/10/Serialization/">${escapeText(xml)}</string>`;
 }

@@ -1,7 +1,7 @@
 import type { Address, DocumentLine, Party, SimulatedNote } from '../model';
 import { createHexId } from '../urls';
 import { writeElement, writeField } from './elements';
-import { formatStatus, writeEvent, writePackages } from './lifecycleXml';
+import { STATUS_NUMBERS, writeEvent, writePackages } from './lifecycleXml';
 
 export const INVOICE_NAMESPACES =
   'xmlns:icls="https://www.aade.gr/myDATA/incomeClassificaton/v1.0" xmlns="http://www.aade.gr/myDATA/invoice/v1.0"';
@@ -26,7 +26,7 @@ export interface InvoiceXmlOptions {
 }
 
 /** Production documents have doubled and trailing spaces in their text. */
-function addStraySpaces(text: string): string {
+function addExtraSpaces(text: string): string {
   return `${text.replace(' ', '  ')} `;
 }
 
@@ -45,7 +45,7 @@ function writeParty(elementName: string, party: Party): string {
     writeField('vatNumber', party.vat),
     writeField('country', 'GR'),
     writeField('branch', 0),
-    writeField('name', addStraySpaces(party.name)),
+    writeField('name', addExtraSpaces(party.name)),
     party.address && writeAddress('address', party.address),
   ]);
 }
@@ -78,7 +78,7 @@ function writeHeader(note: SimulatedNote): string {
 function writeLine(line: DocumentLine, index: number): string {
   return writeElement('invoiceDetails', [
     writeField('lineNumber', index + 1),
-    writeField('itemDescr', addStraySpaces(line.description)),
+    writeField('itemDescr', addExtraSpaces(line.description)),
     writeField('quantity', line.quantity?.toFixed(12)),
     writeField('measurementUnit', line.unit),
     writeField('netValue', 0),
@@ -110,7 +110,7 @@ export function writeInvoice(note: SimulatedNote, options: InvoiceXmlOptions): s
     note.provider && writeField('downloadingInvoiceUrl', note.printedUrl),
     note.packages.length > 0 &&
       writeElement('packingsDeclarations', [writePackages('Packages', note.packages)]),
-    includesStatus && writeField('invoiceDeliveryStatus', formatStatus(note.status, 'number')),
+    includesStatus && writeField('invoiceDeliveryStatus', STATUS_NUMBERS[note.status]),
     events.length > 0 &&
       writeElement(
         'deliveryLifecycle',

@@ -1,8 +1,7 @@
 import type { DeliveryStatus, Packaging, SimulatedEvent, SimulatedNote } from '../model';
-import type { SimulatorSettings } from '../settings';
 import { SCHEMA_NAMESPACES, writeDocument, writeElement, writeField } from './elements';
 
-const STATUS_NUMBERS: Record<DeliveryStatus, number> = {
+export const STATUS_NUMBERS: Record<DeliveryStatus, number> = {
   Registered: 1,
   Cancelled: 2,
   InTransit: 3,
@@ -14,18 +13,9 @@ const STATUS_NUMBERS: Record<DeliveryStatus, number> = {
   UnderInspection: 12,
 };
 
-export function formatStatus(
-  status: DeliveryStatus,
-  format: SimulatorSettings['statusFormat'],
-): string {
-  switch (format) {
-    case 'upperCase':
-      return status.replace(/\B[A-Z]/g, '_$&').toUpperCase();
-    case 'documented':
-      return status === 'InTransitReturn' ? 'InTransit (Return)' : status;
-    case 'number':
-      return String(STATUS_NUMBERS[status]);
-  }
+/** The status call spells `InTransit` as `IN_TRANSIT`. */
+function formatStatusName(status: DeliveryStatus): string {
+  return status.replace(/\B[A-Z]/g, '_$&').toUpperCase();
 }
 
 /** AADE's timestamps are in UTC, to the second. */
@@ -72,14 +62,11 @@ export function writeEvent(elementName: string, event: SimulatedEvent): string {
   ]);
 }
 
-export function writeStatusResponse(
-  note: SimulatedNote,
-  statusFormat: SimulatorSettings['statusFormat'],
-): string {
+export function writeStatusResponse(note: SimulatedNote): string {
   const dispatch = note.events.find(event => event.transport);
   return writeDocument('GetDeliveryNoteStatusResponse', SCHEMA_NAMESPACES, [
     writeField('invoiceMark', note.mark),
-    writeField('status', formatStatus(note.status, statusFormat)),
+    writeField('status', formatStatusName(note.status)),
     writeField('dispatchTimestamp', dispatch && formatTimestamp(dispatch.at)),
     ...note.events.map(event => writeEvent('lifecycleHistory', event)),
   ]);

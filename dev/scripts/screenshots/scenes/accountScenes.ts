@@ -1,4 +1,5 @@
-import { scrollToEnd, type Scene } from '../Scene';
+import { scrollToEnd } from '../pageActions';
+import type { Scene } from '../Scene';
 
 export const ACCOUNT_SCENES: Scene[] = [
   {

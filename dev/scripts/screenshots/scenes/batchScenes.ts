@@ -1,4 +1,5 @@
-import { skipSeconds, type Scene } from '../Scene';
+import { skipSeconds } from '../pageActions';
+import type { Scene } from '../Scene';
 
 export const BATCH_SCENES: Scene[] = [
   {

@@ -1,23 +1,12 @@
+import { NOTE_STATUSES } from '../../../../src/domain/note';
 import type { SampleNotes } from '../../../platform/createSamplePlatform';
 import type { PhoneDriver } from '../../PhoneDriver';
-import { scrollToEnd, skipSeconds, type Scene } from '../Scene';
+import { scrollToEnd, skipSeconds } from '../pageActions';
+import type { Scene } from '../Scene';
 
-const STATUS_NOTES: Array<keyof SampleNotes> = [
-  'issued',
-  'inTransit',
-  'delivered',
-  'partiallyDelivered',
-  'deliveryFailed',
-  'rejected',
-  'returning',
-  'returned',
-  'received',
-  'completed',
-  'cancelled',
-  'unknownStatus',
-];
+const STATUS_NOTES = NOTE_STATUSES.map(status => (status === 'unknown' ? 'unknownStatus' : status));
 
-/** Also waits out the limit on document calls, so that each card gets its content. */
+/** Also advances the clock for the limit on document calls, so that each card gets its content. */
 async function openNextNote(phone: PhoneDriver, name: keyof SampleNotes): Promise<void> {
   await phone.goBack();
   await skipSeconds(phone, 60);

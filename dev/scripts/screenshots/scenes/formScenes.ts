@@ -1,4 +1,5 @@
-import { scrollToEnd, skipSeconds, type Scene } from '../Scene';
+import { scrollToEnd, skipSeconds } from '../pageActions';
+import type { Scene } from '../Scene';
 
 export const FORM_SCENES: Scene[] = [
   {

@@ -1,9 +1,5 @@
-import type { PhoneDriver } from '../../PhoneDriver';
-import { skipSeconds, type Scene } from '../Scene';
-
-async function showFrame({ page }: PhoneDriver, text: string): Promise<void> {
-  await page.waitForFunction(code => window.eftase.services.camera.showCodes([code]), text);
-}
+import { skipSeconds } from '../pageActions';
+import type { Scene } from '../Scene';
 
 export const SCAN_SCENES: Scene[] = [
   {
@@ -11,10 +7,10 @@ export const SCAN_SCENES: Scene[] = [
     async play(phone, capture) {
       const { t } = phone;
       await capture('scan');
-      await showFrame(phone, 'WIFI:S:Warehouse;;');
+      await phone.showFrame('WIFI:S:Warehouse;;');
       await capture('scan-invalid');
       await skipSeconds(phone, 8);
-      await showFrame(phone, await phone.getNoteUrl('issued'));
+      await phone.showFrame(await phone.getNoteUrl('issued'));
       await capture('scan-read', 0);
       await phone.goBack();
       await phone.tap(t('scan.activeAccount', { label: 'Kritiki Gi Foods' }));
@@ -38,12 +34,12 @@ export const SCAN_SCENES: Scene[] = [
       await capture('several-empty');
       for (const name of ['namedHaulier', 'unnamedHaulier', 'providerXml', 'reverse'] as const) {
         await skipSeconds(phone, 3);
-        await showFrame(phone, await phone.getNoteUrl(name));
+        await phone.showFrame(await phone.getNoteUrl(name));
         await phone.page.getByTestId('green-overlay').waitFor();
       }
       await capture('several-added', 0);
       await skipSeconds(phone, 3);
-      await showFrame(phone, await phone.getNoteUrl('namedHaulier'));
+      await phone.showFrame(await phone.getNoteUrl('namedHaulier'));
       await capture('several-repeat', 50);
       await phone.tap(t('scan.several.continue'));
       await capture('batch-haulier');
@@ -51,7 +47,7 @@ export const SCAN_SCENES: Scene[] = [
   },
   {
     name: 'scan-paste',
-    phoneOptions: { cameraPermission: 'denied' },
+    phoneOptions: { initialPermission: 'denied' },
     async play(phone, capture) {
       const { t } = phone;
       await capture('scan-denied');

@@ -1,5 +1,5 @@
-/** What the users tapped and what the phones posted: the truth that the invariants compare with. */
-export class Ledger {
+/** What the users tapped and what the phones posted. The invariants compare the app with it. */
+export class ActivityLog {
   readonly taps = [];
   readonly posts = [];
   readonly violations = [];
