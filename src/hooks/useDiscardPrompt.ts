@@ -1,4 +1,4 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useIsFocused, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOverlays } from '../components/overlays/useOverlays';
@@ -10,10 +10,12 @@ import { useOverlays } from '../components/overlays/useOverlays';
 export function useDiscardPrompt(hasChanges: boolean): () => void {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const { askConfirmation } = useOverlays();
   const isLeaveAllowed = useRef(false);
 
-  usePreventRemove(hasChanges, async ({ data }) => {
+  // A screen above closes this one only on purpose, as when the account is deleted or switched.
+  usePreventRemove(hasChanges && isFocused, async ({ data }) => {
     if (isLeaveAllowed.current) {
       return navigation.dispatch(data.action);
     }

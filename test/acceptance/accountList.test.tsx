@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { COMPANIES } from '../../dev/platform/samples/companies';
-import { openNote } from '../support/noteScenarios';
+import { openNote, openStartForm } from '../support/noteScenarios';
 import { advanceTime, createPhone } from '../support/renderApp';
 import { getButton, getHeading, getToast } from '../support/screenQueries';
 import { scanCode, tap, tapInOverlay } from '../support/userActions';
@@ -94,6 +94,18 @@ test('deleting the last account from Edit Account returns to the first-run state
 
   expect(getHeading('Add a company account to start')).toBeOnTheScreen();
   expect(phone.services.camera.isMounted).toBe(false);
+});
+
+test('deleting an account closes the changed form that was open for it', async () => {
+  const { services } = await openStartForm();
+  services.keychain.values.clear();
+  await tap('Start transport');
+  await tap('Edit account');
+
+  await tap('Delete account');
+  await tapInOverlay('Delete account');
+
+  expect(getHeading('Add a company account to start')).toBeOnTheScreen();
 });
 
 test('deleting an account closes the card that was open for it', async () => {
