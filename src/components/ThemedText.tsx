@@ -37,6 +37,7 @@ export function ThemedText({
       style={[
         variantStyles[variant],
         styles.text,
+        textProps.adjustsFontSizeToFit && styles.fitted,
         isCentered && styles.centered,
         isNumeric && styles.numeric,
         { color: tone ? palette.tones[tone].text : palette[color] },
@@ -50,6 +51,9 @@ const variantStyles = StyleSheet.create(typography);
 
 const styles = StyleSheet.create({
   text: { flexShrink: 1 },
+  // Fitting scales the font but not a fixed line height. In a frame that is a rounding error
+  // shorter than that height, no size fits, and both platforms fall back to 4 pt.
+  fitted: { lineHeight: undefined },
   centered: { textAlign: 'center' },
   numeric: { fontVariant: ['tabular-nums'] },
 });
