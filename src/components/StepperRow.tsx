@@ -1,13 +1,14 @@
 import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View } from 'react-native';
-import { fonts, FONT_SCALE_LIMITS, MIN_TOUCH_SIZE, radius, spacing } from '../theme/metrics';
+import { StyleSheet, View, type TextInput } from 'react-native';
+import { fonts, MIN_TOUCH_SIZE, radius, spacing } from '../theme/metrics';
 import type { Palette } from '../theme/palette';
 import { useThemedStyles } from '../theme/usePalette';
 import { FieldMessage } from './FieldFrame';
 import { IconButton } from './IconButton';
 import { SplitRow } from './Row';
 import { ThemedText } from './ThemedText';
+import { ThemedTextInput } from './ThemedTextInput';
 
 interface StepperRowProps {
   title: string;
@@ -51,7 +52,7 @@ export function StepperRow(props: StepperRowProps): ReactElement {
             onPress={() => onStep(-1)}
             style={styles.button}
           />
-          <TextInput
+          <ThemedTextInput
             ref={inputRef}
             aria-label={title}
             accessibilityHint={error ?? caption}
@@ -60,7 +61,6 @@ export function StepperRow(props: StepperRowProps): ReactElement {
             keyboardType={keyboardType}
             returnKeyType="done"
             selectTextOnFocus
-            maxFontSizeMultiplier={FONT_SCALE_LIMITS.content}
             style={[styles.input, error !== undefined && styles.invalid]}
           />
           <IconButton

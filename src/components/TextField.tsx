@@ -1,17 +1,17 @@
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
-import { FONT_SCALE_LIMITS, MIN_TOUCH_SIZE, spacing, typography } from '../theme/metrics';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, type TextInputProps } from 'react-native';
+import { MIN_TOUCH_SIZE, spacing, typography } from '../theme/metrics';
 import type { Palette } from '../theme/palette';
-import { usePalette, useThemedStyles } from '../theme/usePalette';
+import { useThemedStyles } from '../theme/usePalette';
 import { FieldFrame, type FieldMessages } from './FieldFrame';
+import { ThemedTextInput, type ThemedTextInputProps } from './ThemedTextInput';
 
-export interface TextFieldProps extends TextInputProps, FieldMessages {
+export interface TextFieldProps extends ThemedTextInputProps, FieldMessages {
   label: string;
   isLabelHidden?: boolean;
   isRequired?: boolean;
   leading?: ReactNode;
   trailing?: ReactNode;
-  ref?: Ref<TextInput>;
 }
 
 /** For identifiers and secrets, which the keyboard must not correct, suggest or learn. */
@@ -36,7 +36,6 @@ export function TextField({
   onBlur,
   ...inputProps
 }: TextFieldProps): ReactElement {
-  const palette = usePalette();
   const styles = useThemedStyles(createStyles);
   const [isFocused, setIsFocused] = useState(false);
   const visibleLabel = isRequired ? `${label}\u00a0*` : label;
@@ -49,12 +48,10 @@ export function TextField({
       hint={hint}
     >
       {leading}
-      <TextInput
+      <ThemedTextInput
         {...inputProps}
         aria-label={label}
         accessibilityHint={error ?? warning ?? hint}
-        maxFontSizeMultiplier={FONT_SCALE_LIMITS.content}
-        placeholderTextColor={palette.textTertiary}
         onFocus={() => setIsFocused(true)}
         onBlur={event => {
           setIsFocused(false);

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { useColorScheme } from 'react-native';
 import { dependencies, version } from '../../package.json';
+import { el } from '../../src/i18n/el';
 import { darkPalette, lightPalette } from '../../src/theme/palette';
 import { createPhone } from '../support/renderApp';
 import { tap } from '../support/userActions';
@@ -28,6 +29,17 @@ describe('the language', () => {
     await phone.launchApp();
 
     expect(screen.getByRole('tab', { name: tabName })).toBeOnTheScreen();
+  });
+
+  test("labels the button above iOS's number pad", async () => {
+    const phone = await createPhone([]);
+    phone.services.system.locale = 'el-GR';
+    await phone.launchApp();
+
+    await tap(el.accounts.add);
+
+    const vatField = screen.getByLabelText(el.accountForm.vat);
+    expect(vatField).toHaveProp('inputAccessoryViewButtonLabel', 'Επόμενο');
   });
 
   test('changes at once, and survives a restart', async () => {
@@ -72,6 +84,17 @@ describe('the appearance', () => {
     await openSettings();
 
     expect(screen.getByText('Language')).toHaveStyle({ color: darkPalette.textPrimary });
+  });
+
+  test('gives the iOS keyboard the chosen appearance', async () => {
+    await launchAtSettings();
+    await tap(/^Appearance/);
+    await tap('Dark', 'radio');
+
+    await tap('Back');
+    await tap('Add account');
+
+    expect(screen.getByLabelText('Company VAT')).toHaveProp('keyboardAppearance', 'dark');
   });
 });
 

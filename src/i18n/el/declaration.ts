@@ -176,7 +176,6 @@ export const declaration: typeof english = {
     },
     stopped: 'Η ομαδική δήλωση σταμάτησε. Δεν στέλνεται τίποτα ώσπου να συνεχίσετε.',
     stop: 'Διακοπή',
-    done: 'Τέλος',
     resume: 'Συνέχιση ({{total}})',
     retry: 'Επανάληψη ({{total}})',
     finish: {

@@ -171,7 +171,6 @@ export const declaration = {
     },
     stopped: 'The batch stopped. Nothing more is sent until you resume.',
     stop: 'Stop',
-    done: 'Done',
     resume: 'Resume ({{total}})',
     retry: 'Retry failed ({{total}})',
     finish: {

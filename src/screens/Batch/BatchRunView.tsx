@@ -102,7 +102,7 @@ export function BatchRunView({ account, run }: { account: Account; run: BatchRun
     }
     const doneButton = (
       <Button
-        label={t('batch.done')}
+        label={t('common.done')}
         icon="check"
         variant={dueRows.length > 0 ? 'neutral' : 'primary'}
         onPress={closeRun}
