@@ -37,8 +37,10 @@ export function Copyable({
     <Touchable
       label={label}
       accessibilityHint={t('common.copyHint', { name })}
-      accessibilityActions={[{ name: 'activate' }]}
+      // A double tap arrives as the `activate` action from TalkBack, and as a tap from VoiceOver.
+      accessibilityActions={[{ name: 'activate', label: t('common.copy') }]}
       onAccessibilityAction={copyValue}
+      onAccessibilityTap={copyValue}
       onLongPress={copyValue}
       style={style}
     >

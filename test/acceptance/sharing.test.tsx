@@ -57,3 +57,12 @@ test.each([
   expect(phone.services.clipboard.text).toBe(getValue(note));
   expect(screen.getByText(toast)).toBeOnTheScreen();
 });
+
+test("VoiceOver's double tap copies the MARK", async () => {
+  const { phone, note } = await openRejectedNote();
+
+  fireEvent(screen.getByLabelText(/^MARK \d+$/), 'accessibilityTap');
+  await advanceTime();
+
+  expect(phone.services.clipboard.text).toBe(note.mark);
+});

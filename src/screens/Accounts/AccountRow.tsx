@@ -73,7 +73,8 @@ export function AccountRow({
           accessible
           role="radio"
           accessibilityLabel={`${label}, ${vatText}`}
-          accessibilityState={{ checked: isActive }}
+          // On iOS a RectButton passes `selected` to VoiceOver, but not `checked`.
+          accessibilityState={{ checked: isActive, selected: isActive }}
           aria-checked={isActive}
           onPress={onActivate}
           style={styles.mainButton}
