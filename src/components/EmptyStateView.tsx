@@ -8,7 +8,7 @@ import { Card } from './Card';
 import { IconTile } from './IconTile';
 import { ThemedText } from './ThemedText';
 
-export interface EmptyStateViewProps {
+interface EmptyStateViewProps {
   icon: IconName;
   tone?: Tone;
   title: string;

@@ -1,6 +1,6 @@
 export type Tone = 'neutral' | 'blue' | 'teal' | 'amber' | 'orange' | 'violet' | 'green' | 'red';
 
-export interface ToneColors {
+interface ToneColors {
   text: string;
   fill: string;
 }

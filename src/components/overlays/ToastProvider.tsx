@@ -22,7 +22,7 @@ const TOAST_KINDS = {
 } as const;
 
 type ToastKind = keyof typeof TOAST_KINDS;
-export type ShowToast = (kind: ToastKind, message: string) => void;
+type ShowToast = (kind: ToastKind, message: string) => void;
 
 const ToastContext = createContext<ShowToast | undefined>(undefined);
 

@@ -8,7 +8,7 @@ import {
 } from '../../domain/batch';
 import type { BatchRow } from './useBatchRows';
 
-export type Exclusion = Ineligibility | 'reading' | 'unread' | 'unconfirmed';
+type Exclusion = Ineligibility | 'reading' | 'unread' | 'unconfirmed';
 
 export interface SelectableRow extends BatchRow {
   exclusion?: Exclusion;

@@ -5,7 +5,7 @@ import { Card } from '../../components/Card';
 import { DividedList } from '../../components/DividedList';
 import { EmptyStateView } from '../../components/EmptyStateView';
 import { GoodsLineRow } from '../../components/GoodsLineRow';
-import { LinkButton } from '../../components/LinkButton';
+import { ShowMoreButton } from '../../components/ShowMoreButton';
 import { ValueRow } from '../../components/ValueRow';
 import { getDeclaredPackages } from '../../domain/history';
 import type { StoredNote } from '../../domain/storedNote';
@@ -42,11 +42,7 @@ export function DeclarationSummary({
           </DividedList>
           {remainingCount > 0 && (
             <View style={styles.footer}>
-              <LinkButton
-                label={t('common.showMore', { remaining: remainingCount })}
-                icon="chevron-down"
-                onPress={showMore}
-              />
+              <ShowMoreButton remainingCount={remainingCount} onPress={showMore} />
             </View>
           )}
         </Card>

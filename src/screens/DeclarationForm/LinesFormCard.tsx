@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { DividedList } from '../../components/DividedList';
 import { Footnote } from '../../components/Footnote';
-import { LinkButton } from '../../components/LinkButton';
+import { ShowMoreButton } from '../../components/ShowMoreButton';
 import { Notice } from '../../components/Notice';
 import { StepperRow } from '../../components/StepperRow';
 import { getSentOutcome } from '../../domain/forms/declarationSchema';
@@ -79,13 +79,7 @@ export function LinesFormCard({
           <LineStepper key={index} control={control} line={line} index={index} />
         ))}
       </DividedList>
-      {remainingCount > 0 && (
-        <LinkButton
-          label={t('common.showMore', { remaining: remainingCount })}
-          icon="chevron-down"
-          onPress={showMore}
-        />
-      )}
+      {remainingCount > 0 && <ShowMoreButton remainingCount={remainingCount} onPress={showMore} />}
       <Footnote icon="cellphone" text={t('declaration.linesLocal')} />
       {isComplete && (
         <Notice tone="blue" icon="information-outline" message={t('declaration.nothingShort')} />

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { DividedList } from '../../components/DividedList';
 import { Footnote } from '../../components/Footnote';
-import { LinkButton } from '../../components/LinkButton';
+import { ShowMoreButton } from '../../components/ShowMoreButton';
 import { ThemedText } from '../../components/ThemedText';
 import { ValueRow } from '../../components/ValueRow';
 import type { DeliveredLine, LocalDetails } from '../../domain/declaration';
@@ -42,13 +42,7 @@ export function LocalDetailsCard({
           </ValueRow>
         ))}
       </DividedList>
-      {remainingCount > 0 && (
-        <LinkButton
-          label={t('common.showMore', { remaining: remainingCount })}
-          icon="chevron-down"
-          onPress={showMore}
-        />
-      )}
+      {remainingCount > 0 && <ShowMoreButton remainingCount={remainingCount} onPress={showMore} />}
       <Footnote icon="information-outline" text={t('movementDetail.localHint')} />
     </Card>
   );

@@ -12,7 +12,7 @@ import { isClosedStatus } from '../../domain/note';
 import type { StoredNote } from '../../domain/storedNote';
 import { useReturnToScan } from '../../hooks/useReturnToScan';
 
-export type ActionBarContent =
+type ActionBarContent =
   | { kind: 'loading' }
   /** `needsScan`: the note was opened by MARK, and an allowed action needs its QR URL. */
   | { kind: 'actions'; actions: Action[]; needsScan: boolean }

@@ -6,7 +6,7 @@ import type { ScannerViewProps } from '../../services/AppServices';
 
 export type CameraProblem = 'denied' | 'noDevice' | 'cameraFailed';
 
-export interface CameraState {
+interface CameraState {
   isGranted: boolean;
   problem?: CameraProblem;
   hasTorch: boolean;
