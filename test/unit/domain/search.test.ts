@@ -15,6 +15,10 @@ test.each([
   'EL996543216',
   'ΕΛ997654320',
   '310427',
+  'EL 998-123-451',
+  'Α.Φ.Μ.: 998123451',
+  '\u202a400001958310427\u202c',
+  '“Marina”',
 ])('%j finds the note', query => {
   expect(createSearchMatcher(query)(searchText)).toBe(true);
 });
