@@ -2,6 +2,7 @@ import type { Account, Role } from '../account';
 import type { Declaration } from '../declaration';
 import { findDeclaredCount, findLatestTransport, getDeclaredPackages } from '../history';
 import { formatQuantityInput } from '../input/quantity';
+import { isNoVehicleNumber } from '../input/vehicle';
 import type { Action, Outcome, Package, PackageKind, TransportType, Vehicle } from '../movement';
 import type { Line } from '../note';
 import { foldText } from '../search';
@@ -53,7 +54,7 @@ function findDefaultVehicle(source: DefaultsSource): Partial<Vehicle> | undefine
   const [lastVehicle] = recentVehicles;
   const current = findLatestTransport(note?.state?.movements ?? []);
   const notePlate = note?.content?.vehiclePlate;
-  if (action === 'start' && notePlate) {
+  if (action === 'start' && notePlate && !isNoVehicleNumber(notePlate)) {
     const isNoteVehicle = ({ vehiclePlate }: Vehicle): boolean =>
       foldText(vehiclePlate) === foldText(notePlate);
     return recentVehicles.find(isNoteVehicle) ?? { vehiclePlate: notePlate };

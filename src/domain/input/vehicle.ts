@@ -1,10 +1,16 @@
 import { replaceGreekLookalikes, toPlainUpperCase } from '../greekLetters';
 import type { TransportType } from '../movement';
+import { foldText } from '../search';
 import type { ParseResult } from './parseResult';
 import { cleanText, parseText } from './text';
 
 /** AADE requires a vehicle number even for transport without a vehicle. The word means "none". */
 export const NO_VEHICLE_NUMBER = 'ΑΝΕΥ';
+
+/** Issuers and drivers write that word in a plate field too, where it would be sent as `ANEY`. */
+export function isNoVehicleNumber(text: string): boolean {
+  return foldText(text) === foldText(NO_VEHICLE_NUMBER);
+}
 
 /** Ships, trains and aeroplanes have a name or a number in free text. */
 export function hasPlate(transportType: TransportType | undefined): boolean {
@@ -13,7 +19,7 @@ export function hasPlate(transportType: TransportType | undefined): boolean {
 
 export function parsePlate(text: string): ParseResult<string> {
   const plate = toPlainUpperCase(cleanText(text)).replace(/[ .·\-\u2010-\u2015]/g, '');
-  if (plate === '') {
+  if (plate === '' || isNoVehicleNumber(plate)) {
     return { error: 'plateRequired' };
   }
   if (!/^[0-9A-ZΑ-Ω]+$/.test(plate)) {
@@ -28,7 +34,7 @@ export function parsePlate(text: string): ParseResult<string> {
 }
 
 export function parseTrailerPlate(text: string): ParseResult<string> {
-  return cleanText(text) === '' ? { value: '' } : parsePlate(text);
+  return cleanText(text) === '' || isNoVehicleNumber(text) ? { value: '' } : parsePlate(text);
 }
 
 export function parseVehicleNumber(

@@ -31,6 +31,11 @@ describe('defaults', () => {
     expect(getDefaults('start', note).vehiclePlate).toBe('HKP4821');
   });
 
+  test("ΑΝΕΥ on the note leaves the account's vehicle", () => {
+    const note = buildNote('issued', [], { content: buildContent({ vehiclePlate: 'ΑΝΕΥ' }) });
+    expect(getDefaults('start', note)).toMatchObject(TRUCK);
+  });
+
   test('a transfer does not propose the vehicle that holds the goods', () => {
     const note = buildNote('inTransit', [buildMovement('start', HAULIER, TRUCK)]);
     expect(getDefaults('transfer', note).vehiclePlate).toBe('');

@@ -2,7 +2,11 @@ import fc from 'fast-check';
 import { formatQuantityInput, parseCount, parseQuantity } from '../../../src/domain/input/quantity';
 import { cleanText, parseCredential } from '../../../src/domain/input/text';
 import { hasWrongCheckDigit, parseVat } from '../../../src/domain/input/vat';
-import { parsePlate, parseVehicleNumber } from '../../../src/domain/input/vehicle';
+import {
+  parsePlate,
+  parseTrailerPlate,
+  parseVehicleNumber,
+} from '../../../src/domain/input/vehicle';
 
 describe('VAT', () => {
   test.each(['EL 998-123-451', 'el998123451', 'ΕΛ998123451', 'GR998123451', 'ΑΦΜ: 998123451\n'])(
@@ -53,12 +57,17 @@ describe('plate', () => {
 
   test.each([
     [' - ', 'plateRequired'],
+    ['άνευ', 'plateRequired'],
     ['A', 'plateLength'],
     ['ABC12345678', 'plateLength'],
     ['AB<12', 'plateCharacters'],
   ])('%j is refused as %s', (text, error) => {
     expect(parsePlate(text)).toEqual({ error });
   });
+});
+
+test('a trailer plate of ΑΝΕΥ means no trailer', () => {
+  expect(parseTrailerPlate('ΑΝΕΥ')).toEqual({ value: '' });
 });
 
 describe('vehicle without a plate', () => {
