@@ -63,8 +63,8 @@ export async function seedLargeStorage(
   }
   for (const { id, vat } of (await core.store.read(records.accounts)) ?? []) {
     const index = notes.map(note => summarizeNote(note, vat));
-    core.store.put(records.noteIndex(id), index);
-    notes.forEach(note => core.store.put(records.note(id, note.mark ?? ''), note));
+    core.store.put(records.getNoteIndexRecord(id), index);
+    notes.forEach(note => core.store.put(records.getNoteRecord(id, note.mark ?? ''), note));
   }
   simulator.resetDocumentLimits();
   core.queryClient.clear();

@@ -1,4 +1,4 @@
-import type { CameraPermission } from '../../src/services/AppServices';
+import type { CameraPermissionState } from '../../src/services/AppServices';
 
 /** How the phone page starts. Each option is a query parameter of `phone.html`. */
 export interface PhoneOptions {
@@ -11,7 +11,7 @@ export interface PhoneOptions {
   /** `webcam=1`: decode the browser's camera instead of showing a drawn note. */
   usesWebcam: boolean;
   /** `permission=denied` or `permission=undetermined` */
-  initialPermission: CameraPermission;
+  initialPermission: CameraPermissionState;
 }
 
 export function parsePhoneOptions(search: string): PhoneOptions {

@@ -1,15 +1,15 @@
 import { useEffect, useLayoutEffect, useRef, type ComponentType, type RefObject } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type {
-  CameraPermission,
+  CameraPermissionState,
   CameraService,
   ScannerViewProps,
 } from '../../src/services/AppServices';
 
 export interface MemoryCamera extends CameraService {
-  permission: CameraPermission;
+  permission: CameraPermissionState;
   /** The user's answer to the system prompt, which appears only while `permission` is undetermined. */
-  promptAnswer: CameraPermission;
+  promptAnswer: CameraPermissionState;
   permissionRequestCount: number;
   /** Read when a ScannerView mounts. */
   hasDevice: boolean;

@@ -5,7 +5,7 @@ import type { Palette } from '../theme/palette';
 import { useThemedStyles } from '../theme/usePalette';
 import { ThemedText } from './ThemedText';
 
-function getInitials(label: string): string {
+function abbreviateLabel(label: string): string {
   const initials = label.split(' ', 2).map(word => [...word][0] ?? '');
   return toPlainUpperCase(initials.join(''));
 }
@@ -15,7 +15,7 @@ export function AccountAvatar({ label }: { label: string }): ReactElement {
   return (
     <View aria-hidden style={styles.avatar}>
       <ThemedText variant="heading" color="onPrimaryContainer" maxFontSizeMultiplier={1}>
-        {getInitials(label)}
+        {abbreviateLabel(label)}
       </ThemedText>
     </View>
   );

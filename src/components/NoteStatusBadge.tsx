@@ -12,6 +12,7 @@ const BADGE_APPEARANCE: Record<BadgeKind, Appearance> = {
   ...STATUS_APPEARANCE,
   unread: { tone: 'amber', icon: 'cloud-off-outline' },
   hidden: { tone: 'neutral', icon: 'eye-off-outline' },
+  declared: { tone: 'green', icon: 'check' },
   unconfirmed: { tone: 'amber', icon: 'timer-sand' },
 };
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CHECK_PERIOD_MS, needsResendWarning, type Declaration } from '../domain/declaration';
+import { CHECK_PERIOD_MS, type Declaration } from '../domain/declaration';
+import { needsResendWarning } from '../domain/openDeclaration';
 import { useNow } from '../hooks/useNow';
 import { formatShortTime } from '../i18n/formatters';
 import type { ReadResult } from '../services/notes/noteReadQuery';

@@ -26,10 +26,10 @@ export function ScreenHeader({
   const { top } = useSafeAreaInsets();
   const isNarrow = useWindowDimensions().width < 360;
   // Equal side slots keep the title centred. The left one gives way to a long title.
-  const slotWidth = Math.max(actions.length, 1) * MIN_TOUCH_SIZE;
+  const sideWidth = Math.max(actions.length, 1) * MIN_TOUCH_SIZE;
   return (
     <View style={[styles.header, { paddingTop: top }]}>
-      <View style={[styles.backSlot, { width: slotWidth }]}>
+      <View style={[styles.backSlot, { width: sideWidth }]}>
         {onBack && (
           <IconButton label={t('common.back')} icon="arrow-left" color="onFill" onPress={onBack} />
         )}
@@ -59,7 +59,7 @@ export function ScreenHeader({
           </ThemedText>
         )}
       </View>
-      <View style={[styles.actionSlot, { width: slotWidth }]}>
+      <View style={[styles.actionSlot, { width: sideWidth }]}>
         {actions.map(action => (
           <IconButton key={action.icon} {...action} color="onFill" />
         ))}

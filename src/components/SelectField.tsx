@@ -22,11 +22,11 @@ export function SelectField<Value extends string>({
   onChange,
 }: SelectFieldProps<Value>): ReactElement {
   const { showChoices } = useOverlays();
-  const selectedTitle = choices.find(choice => choice.value === value)?.title;
+  const valueTitle = choices.find(choice => choice.value === value)?.title;
   return (
     <FieldFrame label={label}>
       <Touchable
-        label={`${label}, ${selectedTitle}`}
+        label={`${label}, ${valueTitle}`}
         onPress={() =>
           showChoices({ title: label, choices, selectedValue: value, onSelect: onChange })
         }
@@ -34,7 +34,7 @@ export function SelectField<Value extends string>({
       >
         <Row>
           <ThemedText variant="input" style={styles.value}>
-            {selectedTitle}
+            {valueTitle}
           </ThemedText>
           <Icon name="chevron-down" />
         </Row>

@@ -19,6 +19,7 @@ export interface NoteSummary {
   scannedAt: number;
   isHidden?: boolean;
   isUnconfirmed?: boolean;
+  isStateOutdated?: boolean;
   /** Names, numbers and plates, folded by `foldText`. */
   searchText: string;
 }
@@ -60,10 +61,11 @@ export function summarizeNote(note: StoredNote, vat: string): NoteSummary {
     otherParty: content && getOtherParty(content, vat),
     vehiclePlate: findLatestTransport(note.state?.movements ?? [])?.vehiclePlate,
     status: note.state?.status,
-    nextStep: getNextStep(note, vat, findActingRole(note, vat)),
+    nextStep: note.isStateOutdated ? undefined : getNextStep(note, vat, findActingRole(note, vat)),
     scannedAt: note.scannedAt,
     isHidden: note.wasHidden && !note.state,
     isUnconfirmed: note.isUnconfirmed,
+    isStateOutdated: note.isStateOutdated,
     searchText: getSearchText(note),
   };
 }
@@ -75,11 +77,19 @@ export function isWaitingForCompany(summary: NoteSummary): boolean {
 }
 
 /** A status, or the reason why a note shows none. */
-export type BadgeKind = NoteStatus | 'unread' | 'hidden' | 'unconfirmed';
+export type BadgeKind = NoteStatus | 'unread' | 'hidden' | 'unconfirmed' | 'declared';
 
-export function getBadgeKind({ status, isHidden, isUnconfirmed }: NoteSummary): BadgeKind {
+export function getBadgeKind({
+  status,
+  isHidden,
+  isUnconfirmed,
+  isStateOutdated,
+}: NoteSummary): BadgeKind {
   if (isUnconfirmed) {
     return 'unconfirmed';
+  }
+  if (isStateOutdated) {
+    return 'declared';
   }
   return status ?? (isHidden ? 'hidden' : 'unread');
 }

@@ -25,6 +25,8 @@ export interface StoredNote {
   wasHidden?: boolean;
   /** A declaration was sent, and AADE has neither confirmed nor refused it. */
   isUnconfirmed?: boolean;
+  /** AADE accepted a declaration that `state` does not show yet. */
+  isStateOutdated?: boolean;
 }
 
 /** A MARK or a URL key. Equal identifiers mean the same note. */

@@ -1,5 +1,5 @@
 import type { Account } from '../domain/account';
-import type { BatchProgress } from '../services/declarations/runBatch';
+import type { BatchProgress } from '../services/declarations/batchProgress';
 import { queryKeys } from '../services/queryKeys';
 import { useSessionValue } from './useRecord';
 

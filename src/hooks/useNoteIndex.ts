@@ -12,7 +12,7 @@ export function useNoteIndex(
 ): { index?: NoteSummary[]; hasFailed: boolean } {
   const { store, notes } = useAppCore();
   const { data, isError } = useQuery({
-    ...store.getQuery(records.noteIndex(account.id)),
+    ...store.getQuery(records.getNoteIndexRecord(account.id)),
     subscribed: isSubscribed,
   });
   const isCorrupt = data === null;

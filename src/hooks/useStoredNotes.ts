@@ -35,10 +35,10 @@ export function useStoredNotes(account: Account, locators: NoteLocator[]): NoteW
   );
   const notes = useRecordsById(
     idLists.flatMap(ids => ids.slice(0, 1)),
-    id => records.note(account.id, id),
+    id => records.getNoteRecord(account.id, id),
   );
   const declarationLists = useRecordsById(idLists.flat(), id =>
-    records.declarations(account.id, id),
+    records.getDeclarationsRecord(account.id, id),
   );
 
   return idLists.map(ids => {

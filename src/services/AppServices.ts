@@ -18,7 +18,7 @@ export interface KeychainService {
   listKeyRefs(): Promise<string[]>;
 }
 
-export type CameraPermission = 'granted' | 'denied' | 'undetermined';
+export type CameraPermissionState = 'granted' | 'denied' | 'undetermined';
 
 export interface ScannerViewProps {
   isActive: boolean;
@@ -30,8 +30,8 @@ export interface ScannerViewProps {
 }
 
 export interface CameraService {
-  getPermission(): CameraPermission;
-  requestPermission(): Promise<CameraPermission>;
+  getPermission(): CameraPermissionState;
+  requestPermission(): Promise<CameraPermissionState>;
   /** Fills its parent. */
   ScannerView: ComponentType<ScannerViewProps>;
 }

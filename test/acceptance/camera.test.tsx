@@ -4,7 +4,7 @@ import { getButton, getHeading, queryButton, queryHeading } from '../support/scr
 import { setAppState } from '../support/systemEvents';
 import { scanCode, tap } from '../support/userActions';
 
-async function openScanner(cameraSettings = {}) {
+async function launchOnScan(cameraSettings = {}) {
   const phone = await createPhone(['issuer']);
   const camera = Object.assign(phone.services.camera, cameraSettings);
   await phone.launchApp();
@@ -17,7 +17,7 @@ async function failCamera(camera) {
 }
 
 test('check 11: a denied camera is explained with a settings link, and Paste link works', async () => {
-  const phone = await openScanner({ permission: 'denied' });
+  const phone = await launchOnScan({ permission: 'denied' });
   expect(screen.getByText(/needs the camera to read the QR code/)).toBeOnTheScreen();
 
   await tap('Open settings');
@@ -30,14 +30,14 @@ test('check 11: a denied camera is explained with a settings link, and Paste lin
 });
 
 test('the camera starts once the system prompt is accepted', async () => {
-  const { camera } = await openScanner({ permission: 'undetermined' });
+  const { camera } = await launchOnScan({ permission: 'undetermined' });
 
   expect(camera.permissionRequestCount).toBe(1);
   expect(camera.isActive).toBe(true);
 });
 
 test('a declined system prompt shows the explanation and is not repeated', async () => {
-  const { camera } = await openScanner({ permission: 'undetermined', promptAnswer: 'denied' });
+  const { camera } = await launchOnScan({ permission: 'undetermined', promptAnswer: 'denied' });
 
   await setAppState('background');
   await setAppState('active');
@@ -47,7 +47,7 @@ test('a declined system prompt shows the explanation and is not repeated', async
 });
 
 test('the camera starts on return from Settings with the permission granted', async () => {
-  const { camera } = await openScanner({ permission: 'denied' });
+  const { camera } = await launchOnScan({ permission: 'denied' });
 
   await setAppState('background');
   camera.permission = 'granted';
@@ -58,14 +58,14 @@ test('the camera starts on return from Settings with the permission granted', as
 });
 
 test('a phone without a camera points to Paste link', async () => {
-  await openScanner({ hasDevice: false });
+  await launchOnScan({ hasDevice: false });
 
   expect(getHeading('No camera found')).toBeOnTheScreen();
   expect(getButton('Paste link')).toBeEnabled();
 });
 
 test('a camera error offers a retry, after which codes are read', async () => {
-  const phone = await openScanner();
+  const phone = await launchOnScan();
   await failCamera(phone.camera);
   expect(getHeading('The camera did not start')).toBeOnTheScreen();
 
@@ -76,7 +76,7 @@ test('a camera error offers a retry, after which codes are read', async () => {
 });
 
 test('a failed camera is retried on return from the app that held it', async () => {
-  const { camera } = await openScanner();
+  const { camera } = await launchOnScan();
   await failCamera(camera);
 
   await setAppState('background');
@@ -86,7 +86,7 @@ test('a failed camera is retried on return from the app that held it', async () 
 });
 
 test('the torch button turns the torch on and off', async () => {
-  const { camera } = await openScanner();
+  const { camera } = await launchOnScan();
 
   await tap('Turn torch on');
   expect(camera.isTorchOn).toBe(true);
@@ -96,7 +96,7 @@ test('the torch button turns the torch on and off', async () => {
 });
 
 test('the torch goes off with a camera error, which hides its button', async () => {
-  const { camera } = await openScanner();
+  const { camera } = await launchOnScan();
   await tap('Turn torch on');
 
   await failCamera(camera);
@@ -105,13 +105,13 @@ test('the torch goes off with a camera error, which hides its button', async () 
 });
 
 test('a camera without a torch has no torch button', async () => {
-  await openScanner({ hasTorch: false });
+  await launchOnScan({ hasTorch: false });
 
   expect(queryButton('Turn torch on')).toBeNull();
 });
 
 test('the camera stops while a card is open', async () => {
-  const phone = await openScanner();
+  const phone = await launchOnScan();
 
   await scanCode(phone, phone.simulator.addNote().printedUrl);
   expect(phone.camera.isActive).toBe(false);
@@ -121,7 +121,7 @@ test('the camera stops while a card is open', async () => {
 });
 
 test('the camera stops on the Accounts tab', async () => {
-  const { camera } = await openScanner();
+  const { camera } = await launchOnScan();
 
   await tap('Accounts', 'tab');
 
@@ -129,7 +129,7 @@ test('the camera stops on the Accounts tab', async () => {
 });
 
 test('the camera stops in the background', async () => {
-  const { camera } = await openScanner();
+  const { camera } = await launchOnScan();
 
   await setAppState('background');
   expect(camera.isActive).toBe(false);

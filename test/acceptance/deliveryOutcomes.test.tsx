@@ -161,3 +161,21 @@ test('a full delivery can record that the recipient was not present', async () =
 
   expect(getDelivery(phone)).toMatchObject({ outcome: 'FULL', isWithoutRecipient: true });
 });
+
+describe('the caption of an amount', () => {
+  test('shows a package count above the declared one', async () => {
+    await openDeliveryForm('Partial');
+
+    await fillField('Pallets', '5');
+
+    expect(screen.getByText('5 of 2')).toBeOnTheScreen();
+  });
+
+  test('does not call a line complete while its quantity is invalid', async () => {
+    await openDeliveryForm('Partial');
+
+    await fillField(FIRST_LINE, '7');
+
+    expect(screen.getByText('The note lists 5 pcs')).toBeOnTheScreen();
+  });
+});

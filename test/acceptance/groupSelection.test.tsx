@@ -1,4 +1,6 @@
 import { screen } from '@testing-library/react-native';
+import { DECLARE_LOCK_MS } from '../../src/components/DeclareButton';
+import { READ_LOCK_MS } from '../../src/domain/ScanFrameFilter';
 import {
   addNotes,
   createDriverPhone,
@@ -8,7 +10,7 @@ import {
   openGroup,
 } from '../support/batchActions';
 import { advanceTime, createPhone } from '../support/renderApp';
-import { fillField, tap } from '../support/userActions';
+import { fillField, scanCode, tap } from '../support/userActions';
 
 function addStartedNotes(phone, count, carrier = phone.companies.issuer) {
   const notes = addNotes(phone, count);
@@ -258,4 +260,30 @@ describe('a group that cannot be declared', () => {
 
     expect(screen.getByText('Group of 2 notes')).toBeOnTheScreen();
   });
+});
+
+test('a run does not count a hidden note that AADE recorded as a transfer as started', async () => {
+  const phone = await createDriverPhone('haulier');
+  await openGroup(phone, [...addNotes(phone, 1), ...addStartedNotes(phone, 1)]);
+
+  await tap('Start 2 notes');
+
+  expect(screen.getByText('2 of 2 declared')).toBeOnTheScreen();
+});
+
+test('a new batch asks before it replaces a run with a failed note', async () => {
+  const phone = await createDriverPhone();
+  phone.simulator.addFault({ kind: 'httpError', status: 503 }, { call: 'declaration', count: 1 });
+  await openGroup(phone, addNotes(phone, 1));
+  await tap('Start 1 note');
+  await tap('Back');
+  await advanceTime(READ_LOCK_MS);
+  const nextNotes = addNotes(phone, 2);
+  await scanCode(phone, phone.simulator.addGroup(nextNotes).qrUrl);
+  await advanceTime(DECLARE_LOCK_MS);
+
+  await tap('Start 2 notes');
+
+  expect(screen.getByText('Close the previous batch?')).toBeOnTheScreen();
+  expect(getEventCounts(nextNotes)).toEqual([0, 0]);
 });

@@ -122,3 +122,16 @@ test('a code scanned offline is read without a tap while its card is open', asyn
 
   expect(getHeading('Issued')).toBeOnTheScreen();
 });
+
+test('a list does not show the old status when the read after a declaration fails', async () => {
+  const phone = await openStartForm();
+  phone.simulator.settings.latencyMs = 1000;
+  await tap('Start transport');
+  await advanceTime(1200);
+  phone.simulator.addFault(OFFLINE, { call: 'status' });
+  await advanceTime(1000);
+
+  await tap('Back');
+
+  expect(getButton(/Marina Market.*Declared/)).toBeOnTheScreen();
+});

@@ -158,6 +158,15 @@ describe('a haulier, to whom AADE gives no goods', () => {
     );
   });
 
+  test('shares them with their source', async () => {
+    const phone = await openCarriedNote('xml');
+    await tap('Show goods from Impact');
+
+    await tap('Share');
+
+    expect(phone.services.system.sharedTexts[0]).toContain('come from Impact, not from AADE');
+  });
+
   test.each([
     ['html', 'Entersoft'],
     ['down', 'iview'],

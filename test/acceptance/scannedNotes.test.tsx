@@ -172,7 +172,7 @@ describe('with 1,000 stored notes', () => {
       const content = { ...template.content, mark, number: `ΔΑ ${70_000 + index}` };
       return summarizeNote({ ...template, mark, content }, account.vat);
     });
-    await core.store.commit(records.noteIndex(account.id), summaries);
+    await core.store.commit(records.getNoteIndexRecord(account.id), summaries);
     await openNoteList(phone);
     return phone;
   }

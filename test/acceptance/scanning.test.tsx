@@ -6,7 +6,7 @@ import { scanCode, showCodes, tap, tapInOverlay } from '../support/userActions';
 
 const FRAME_INTERVAL_MS = 250;
 
-async function openScanner(logins = ['issuer']) {
+async function launchOnScan(logins = ['issuer']) {
   const phone = await createPhone(logins);
   await phone.launchApp();
   return phone;
@@ -25,7 +25,7 @@ function queryOverlay() {
 }
 
 test('check 3: a scanned note shows the green overlay, then its card with the status', async () => {
-  const phone = await openScanner();
+  const phone = await launchOnScan();
 
   await showCodes(phone, phone.simulator.addNote().printedUrl);
   expect(queryOverlay()).toBeOnTheScreen();
@@ -35,7 +35,7 @@ test('check 3: a scanned note shows the green overlay, then its card with the st
 });
 
 test('the pulse, the overlay and the status request do not wait for one another', async () => {
-  const phone = await openScanner();
+  const phone = await launchOnScan();
   phone.simulator.addFault({ kind: 'stall' });
 
   await showCodes(phone, phone.simulator.addNote().printedUrl);
@@ -46,7 +46,7 @@ test('the pulse, the overlay and the status request do not wait for one another'
 });
 
 test('repeated frames of one code make one status request', async () => {
-  const phone = await openScanner();
+  const phone = await launchOnScan();
   const { printedUrl } = phone.simulator.addNote();
 
   await showCodes(phone, printedUrl);
@@ -109,7 +109,7 @@ test('a code that left the frame before the camera stopped is read when it resta
 });
 
 test("on a paper with two codes, AADE's is read", async () => {
-  const phone = await openScanner();
+  const phone = await launchOnScan();
   const note = phone.simulator.addNote();
 
   await showCodes(phone, 'https://shop.example/offers', note.qrUrl);
@@ -120,7 +120,7 @@ test("on a paper with two codes, AADE's is read", async () => {
 });
 
 test('a text that is no link is refused once, with no green and no request', async () => {
-  const phone = await openScanner();
+  const phone = await launchOnScan();
 
   await holdCode(phone, 'WIFI:S:Warehouse;;', 1000);
 
@@ -130,7 +130,7 @@ test('a text that is no link is refused once, with no green and no request', asy
 });
 
 test('a link that AADE does not know is refused and not kept', async () => {
-  const phone = await openScanner();
+  const phone = await launchOnScan();
 
   await showCodes(phone, 'https://shop.example/offers');
 
@@ -147,7 +147,7 @@ test('a link of an unlisted provider opens when AADE knows it', async () => {
 });
 
 test("a link from AADE's test environment says so", async () => {
-  const phone = await openScanner();
+  const phone = await launchOnScan();
 
   await showCodes(phone, 'https://mydataapidev.aade.gr/TimologioQR/QRInfo?q=YWJjZGVm');
 
@@ -155,7 +155,7 @@ test("a link from AADE's test environment says so", async () => {
 });
 
 test('the account chip changes the account that reads the next note', async () => {
-  const phone = await openScanner(['issuer', 'recipient']);
+  const phone = await launchOnScan(['issuer', 'recipient']);
 
   await tap('Active account: Kritiki Gi Foods');
   await tapInOverlay(/Marina Market/, 'radio');
@@ -167,7 +167,7 @@ test('the account chip changes the account that reads the next note', async () =
 });
 
 test('no code is read while the account sheet is open', async () => {
-  const phone = await openScanner(['issuer', 'recipient']);
+  const phone = await launchOnScan(['issuer', 'recipient']);
   await tap('Active account: Kritiki Gi Foods');
 
   await scanCode(phone, phone.simulator.addNote().printedUrl);

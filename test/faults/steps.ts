@@ -2,12 +2,13 @@ import { COMPANIES } from '../../dev/platform/samples/companies';
 import { BusinessError } from '../../dev/platform/simulator/BusinessError';
 import { getAllowedActions } from '../../src/domain/allowedActions';
 import { findIneligibility, getBatchResult, isRetryable } from '../../src/domain/batch';
-import { findOpenDeclaration, needsResendWarning } from '../../src/domain/declaration';
 import { createId } from '../../src/domain/id';
 import { isTransportAction, OUTCOMES } from '../../src/domain/movement';
+import { findOpenDeclaration, needsResendWarning } from '../../src/domain/openDeclaration';
 import { getSelectableRoles } from '../../src/domain/roles';
 import { getNoteIds } from '../../src/domain/storedNote';
-import { getBatchProgress, runBatch, stopBatch } from '../../src/services/declarations/runBatch';
+import { getBatchProgress, stopBatch } from '../../src/services/declarations/batchProgress';
+import { runBatch } from '../../src/services/declarations/runBatch';
 import { submitDeclaration } from '../../src/services/declarations/submitDeclaration';
 import { loadContent } from '../../src/services/notes/loadContent';
 import { markNoteScanned, restartNoteRead } from '../../src/services/notes/noteReadQuery';
@@ -157,7 +158,7 @@ export const STEPS = {
   /** "Resume" and "Retry failed". */
   async retryBatch(context, { stopDelayMs }) {
     const { activityLog, app } = context;
-    const { run } = await app.core.store.read(records.batchWork(app.account.id));
+    const { run } = await app.core.store.read(records.getBatchWorkRecord(app.account.id));
     const targets = [];
     for (const item of run?.items ?? []) {
       const view = await readStoredView(app, item.url);

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { READ_LOCK_MS } from '../../src/domain/CodeGate';
+import { READ_LOCK_MS } from '../../src/domain/ScanFrameFilter';
 import { DECLARE_LOCK_MS } from '../../src/components/DeclareButton';
 import { updateDefaults } from '../../src/services/storage/accountDefaults';
 import { advanceTime, createPhone } from './renderApp';

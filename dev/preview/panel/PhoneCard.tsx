@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { CameraPermission } from '../../../src/services/AppServices';
+import type { CameraPermissionState } from '../../../src/services/AppServices';
 import type { PhoneHandle } from '../PhoneHandle';
 import { Card } from './Card';
 import type { Display } from './PhoneFrame';
@@ -24,7 +24,7 @@ export function PhoneCard({ phone, display, onDisplayChange }: Props): ReactElem
     phone.restartApp();
   }
 
-  function setPermission(permission: CameraPermission): void {
+  function setPermission(permission: CameraPermissionState): void {
     camera.permission = permission;
     phone.restartApp();
   }
@@ -46,7 +46,7 @@ export function PhoneCard({ phone, display, onDisplayChange }: Props): ReactElem
         value={camera.hasDevice ? deviceSource : 'none'}
         onChange={setCameraSource}
       />
-      <SegmentedField<CameraPermission>
+      <SegmentedField<CameraPermissionState>
         label="Permission"
         options={[
           ['granted', 'Granted'],

@@ -20,6 +20,7 @@ export const declaration: typeof english = {
     packageTitle: 'Είδος συσκευασίας',
     fromNote: 'Από το δελτίο',
     partOf: '{{part}} από {{total}}',
+    listed: 'Στο δελτίο: {{total}}',
     allOf: 'Όλα: {{total}}',
     outcome: {
       full: 'Πλήρης',
@@ -163,6 +164,7 @@ export const declaration: typeof english = {
       backToScan: 'Επιστροφή στη σάρωση',
     },
     progress: {
+      mixed: 'Δηλώθηκαν {{done}} από {{total}}',
       start: 'Ξεκίνησαν {{done}} από {{total}}',
       delivery: 'Παραδόθηκαν {{done}} από {{total}}',
     },
@@ -178,6 +180,10 @@ export const declaration: typeof english = {
     stop: 'Διακοπή',
     resume: 'Συνέχιση ({{total}})',
     retry: 'Επανάληψη ({{total}})',
+    replace: {
+      title: 'Κλείσιμο της προηγούμενης ομαδικής δήλωσης;',
+      confirm: 'Κλείσιμο και νέα δήλωση',
+    },
     finish: {
       title: 'Κλείσιμο της ομαδικής δήλωσης;',
       message_one: '{{count}} δελτίο δεν έχει επιβεβαιωμένη δήλωση. Παραμένει στα δελτία σας.',

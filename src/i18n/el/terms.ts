@@ -16,6 +16,7 @@ export const terms: typeof english = {
     unknown: 'Άγνωστη κατάσταση',
     unread: 'Δεν διαβάστηκε',
     hidden: 'Κρυφό',
+    declared: 'Δηλώθηκε',
     unconfirmed: 'Ανεπιβεβαίωτη',
   },
   track: {

@@ -18,6 +18,7 @@ export const declaration = {
     packageTitle: 'Kind of package',
     fromNote: 'From the note',
     partOf: '{{part}} of {{total}}',
+    listed: 'The note lists {{total}}',
     allOf: 'All {{total}}',
     outcome: {
       full: 'Full',
@@ -158,6 +159,7 @@ export const declaration = {
       backToScan: 'Back to Scan',
     },
     progress: {
+      mixed: '{{done}} of {{total}} declared',
       start: '{{done}} of {{total}} started',
       delivery: '{{done}} of {{total}} delivered',
     },
@@ -173,6 +175,7 @@ export const declaration = {
     stop: 'Stop',
     resume: 'Resume ({{total}})',
     retry: 'Retry failed ({{total}})',
+    replace: { title: 'Close the previous batch?', confirm: 'Close it and declare' },
     finish: {
       title: 'Close this batch?',
       message_one: '{{count}} note has no confirmed declaration. It stays in your notes.',

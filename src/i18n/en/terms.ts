@@ -14,6 +14,7 @@ export const terms = {
     unknown: 'Unknown status',
     unread: 'Not read yet',
     hidden: 'Hidden',
+    declared: 'Declared',
     unconfirmed: 'Unconfirmed',
   },
   track: {

@@ -12,7 +12,7 @@ import { BatchRunView } from './BatchRunView';
 export function BatchRunScreen({ route }: ScreenProps<'BatchRun'>): ReactElement {
   const { t } = useTranslation();
   const account = useAccount(route.params.accountId);
-  const storedRun = useRecord(records.batchWork(account.id))?.run;
+  const storedRun = useRecord(records.getBatchWorkRecord(account.id))?.run;
   // "Done" deletes the run while this screen is still closing.
   const lastRun = useRef(storedRun);
   lastRun.current = storedRun ?? lastRun.current;

@@ -15,12 +15,13 @@ import { ThemedText } from '../../components/ThemedText';
 import { useAppCore } from '../../context/useAppCore';
 import type { Account } from '../../domain/account';
 import { getBatchAction, isRetryable, type BatchResult, type BatchRun } from '../../domain/batch';
-import { needsResendWarning } from '../../domain/declaration';
+import { needsResendWarning } from '../../domain/openDeclaration';
 import { useBatchProgress } from '../../hooks/useBatchProgress';
 import { useFailureNotice } from '../../hooks/useFailureNotice';
 import { useResendConfirmation } from '../../hooks/useResendConfirmation';
 import { useReturnToScan } from '../../hooks/useReturnToScan';
-import { runBatch, stopBatch } from '../../services/declarations/runBatch';
+import { stopBatch } from '../../services/declarations/batchProgress';
+import { runBatch } from '../../services/declarations/runBatch';
 import { updateBatchRun } from '../../services/storage/batchWork';
 import { RunResults } from './RunResults';
 import { useRunRows } from './useRunRows';
@@ -50,7 +51,12 @@ export function BatchRunView({ account, run }: { account: Account; run: BatchRun
   const dueRows = selectedRows.filter(
     ({ result, isLoading }) => !isLoading && (result.state === 'pending' || isRetryable(result)),
   );
-  const progressText = t(`batch.progress.${action}`, { done: acceptedCount, total });
+  // AADE can record the start of a hidden note as a transfer or a return leg.
+  const isMixed = selectedRows.some(({ movement }) => movement && movement.type !== action);
+  const progressText = t(`batch.progress.${isMixed ? 'mixed' : action}`, {
+    done: acceptedCount,
+    total,
+  });
 
   useEffect(() => {
     if (!isRunning) {

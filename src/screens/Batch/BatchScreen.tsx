@@ -111,8 +111,8 @@ export function BatchScreen({ route }: ScreenProps<'Batch'>): ReactElement {
   const { t } = useTranslation();
   const { accountId, groupId } = route.params;
   const account = useAccount(accountId);
-  const defaults = useRecord(records.defaults(accountId));
-  const work = useRecord(records.batchWork(accountId));
+  const defaults = useRecord(records.getDefaultsRecord(accountId));
+  const work = useRecord(records.getBatchWorkRecord(accountId));
 
   if (!defaults || !work) {
     return (

@@ -1,34 +1,25 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionBar } from '../../components/ActionBar';
 import { ACTION_BUTTONS } from '../../components/actionButtons';
 import { DeclareButton } from '../../components/DeclareButton';
 import { Notice } from '../../components/Notice';
-import { useToast } from '../../components/overlays/ToastProvider';
 import { PillTabs } from '../../components/PillTabs';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { ScrollContent } from '../../components/ScrollContent';
-import { useAppCore } from '../../context/useAppCore';
 import type { Account } from '../../domain/account';
 import { BATCH_ACTIONS, type BatchRun } from '../../domain/batch';
 import { isKeyFailure, isTransientFailure } from '../../domain/failure';
-import type { DeclarationInput } from '../../domain/forms/declarationSchema';
 import { getDefaultValues } from '../../domain/forms/declarationValues';
-import { createId } from '../../domain/id';
 import type { Vehicle } from '../../domain/movement';
 import { useBatchProgress } from '../../hooks/useBatchProgress';
 import { useDeclarationForm } from '../../hooks/useDeclarationForm';
-import { useDiscardPrompt } from '../../hooks/useDiscardPrompt';
 import { useFailureNotice } from '../../hooks/useFailureNotice';
-import { useSingleFlight } from '../../hooks/useSingleFlight';
-import type { ScreenProps } from '../../navigation/routes';
-import { runBatch } from '../../services/declarations/runBatch';
-import { saveBatchRun } from '../../services/storage/batchWork';
 import { BatchVehicleCard } from './BatchVehicleCard';
 import { SelectionList } from './SelectionList';
 import { mergeDuplicateRows, useBatchRows } from './useBatchRows';
 import { useBatchSelection } from './useBatchSelection';
+import { useBatchStart } from './useBatchStart';
 
 interface BatchSelectionProps {
   account: Account;
@@ -45,9 +36,6 @@ export function BatchSelection({
   urls,
 }: BatchSelectionProps): ReactElement {
   const { t } = useTranslation();
-  const core = useAppCore();
-  const navigation = useNavigation<ScreenProps<'Batch'>['navigation']>();
-  const showToast = useToast();
   const getFailureNotice = useFailureNotice(account);
   const { rows, rereadAll } = useBatchRows(account, urls, true);
   const selection = useBatchSelection(account, mergeDuplicateRows(rows), source);
@@ -62,8 +50,7 @@ export function BatchSelection({
     }),
   );
   const form = useDeclarationForm(action, defaultValues, []);
-  const allowLeave = useDiscardPrompt(form.formState.isDirty);
-  const [isStarting, runStart] = useSingleFlight();
+  const { isStarting, startRun } = useBatchStart(account, source, selectableRows, form);
   const isOtherRunning = useBatchProgress(account)?.isRunning === true && !isStarting;
 
   const isReading = rows.some(row => !row.read);
@@ -71,31 +58,6 @@ export function BatchSelection({
   const readFailure = rows
     .map(row => row.read?.failure)
     .find(failure => failure && (isTransientFailure(failure) || isKeyFailure(failure)));
-
-  async function startRun({ request }: DeclarationInput): Promise<void> {
-    if (!('packages' in request)) {
-      throw new Error(`A batch cannot declare ${request.action}`);
-    }
-    const items = selectableRows.map(({ url, isSelected, note }) => ({
-      url,
-      isSelected,
-      seenMovementIds: note?.state?.movements.map(movement => movement.id),
-    }));
-    const run: BatchRun = { id: createId(), source, request, items, isRunning: false };
-    try {
-      await saveBatchRun(core.store, account.id, run);
-    } catch {
-      return showToast('error', t('failure.storageFailed'));
-    }
-    void runBatch(
-      core,
-      account,
-      run,
-      items.filter(item => item.isSelected).map(item => ({ item })),
-    );
-    allowLeave();
-    navigation.replace('BatchRun', { accountId: account.id });
-  }
 
   return (
     <ScreenLayout
@@ -111,7 +73,7 @@ export function BatchSelection({
             label={t(`batch.submit.${action}`, { count: selectedCount })}
             isDisabled={isReading || selectedCount === 0 || isOtherRunning}
             isBusy={isStarting}
-            onPress={() => runStart(form.handleSubmit(startRun))}
+            onPress={startRun}
           />
         </ActionBar>
       }

@@ -33,7 +33,7 @@ interface RowState {
   isStatusOld?: boolean;
 }
 
-function describeResult(t: TFunction, { result, note }: RunRow): RowState {
+function describeResult(t: TFunction, { result, movement }: RunRow): RowState {
   switch (result.state) {
     case 'pending':
       return { marker: 'pending', text: t('batch.result.pending') };
@@ -43,17 +43,13 @@ function describeResult(t: TFunction, { result, note }: RunRow): RowState {
       return { marker: 'unanswered', text: t('batch.result.unanswered'), isStatusOld: true };
     case 'failed':
       return { marker: 'failed', text: t('batch.result.failed') };
-    case 'accepted': {
-      const movement = note?.state?.movements.find(
-        ({ id }) => id === result.declaration.movementId,
-      );
+    case 'accepted':
       return movement
         ? {
             marker: 'accepted',
             text: `${describeMovement(t, movement)} ${formatTime(movement.at)}`,
           }
         : { marker: 'accepted', text: t('batch.result.accepted'), isStatusOld: true };
-    }
   }
 }
 
@@ -81,7 +77,9 @@ export function RunResults({
 
   function getRowState(row: RunRow): RowState {
     if (!row.item.isSelected) {
-      const reason = row.note && findIneligibility(row.note, action, account.vat);
+      const { note } = row;
+      const reason =
+        (note?.state || note?.wasHidden) && findIneligibility(note, action, account.vat);
       return {
         marker: 'excluded',
         text: reason

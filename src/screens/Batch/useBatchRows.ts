@@ -2,7 +2,8 @@ import { useQueries } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import { useAppCore } from '../../context/useAppCore';
 import type { Account } from '../../domain/account';
-import { CHECK_INTERVAL_MS, findOpenDeclaration, type Declaration } from '../../domain/declaration';
+import { CHECK_INTERVAL_MS, type Declaration } from '../../domain/declaration';
+import { findOpenDeclaration } from '../../domain/openDeclaration';
 import { getNoteIds } from '../../domain/storedNote';
 import { useStoredNotes, type NoteWithDeclarations } from '../../hooks/useStoredNotes';
 import {

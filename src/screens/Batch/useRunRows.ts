@@ -6,12 +6,15 @@ import {
   type BatchResult,
   type BatchRun,
 } from '../../domain/batch';
+import type { Movement } from '../../domain/movement';
 import { useNow } from '../../hooks/useNow';
 import { mergeDuplicateRows, useBatchRows, type BatchRow } from './useBatchRows';
 
 export interface RunRow extends BatchRow {
   item: BatchItem;
   result: BatchResult;
+  /** The event of an accepted result, once a read has shown it. */
+  movement?: Movement;
 }
 
 /** The run's notes with their results: the selected ones first, each note once. */
@@ -25,9 +28,13 @@ export function useRunRows(account: Account, run: BatchRun): RunRow[] {
 
   const runRows = rows.flatMap((row, index) => {
     const item = run.items[index];
-    return item
-      ? [{ ...row, item, result: getBatchResult(run.id, item, row.declarations, now) }]
-      : [];
+    if (!item) {
+      return [];
+    }
+    const result = getBatchResult(run.id, item, row.declarations, now);
+    const movementId = result.state === 'accepted' ? result.declaration.movementId : undefined;
+    const movement = row.note?.state?.movements.find(({ id }) => id === movementId);
+    return [{ ...row, item, result, movement }];
   });
   return mergeDuplicateRows([
     ...runRows.filter(row => row.item.isSelected),

@@ -17,7 +17,7 @@ export function DeclarationFormScreen({
   const { t } = useTranslation();
   const account = useAccount(params.accountId);
   const live = useNote(account, params.locator);
-  const defaults = useRecord(records.defaults(account.id));
+  const defaults = useRecord(records.getDefaultsRecord(account.id));
   // What arrives while the form is open changes neither its fields nor its values.
   const [source, setSource] = useState<FormSource>();
   if (!source && live.note && !live.isLoading && defaults) {

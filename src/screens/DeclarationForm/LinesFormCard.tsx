@@ -34,6 +34,15 @@ const LineStepper = memo(function RenderLineStepper({
   const isShort = quantity !== undefined && quantity < line.quantity;
   const total = describeQuantity(t, line.quantity, line.unit);
 
+  function describeAmount(): string {
+    if (quantity === undefined) {
+      return t('declaration.listed', { total });
+    }
+    return isShort
+      ? t('declaration.partOf', { part: formatNumber(t, quantity), total })
+      : t('declaration.allOf', { total });
+  }
+
   function stepQuantity(step: number): void {
     const stepped = Number(((quantity ?? line.quantity) + step).toFixed(6));
     const bounded = Math.min(Math.max(stepped, 0), line.quantity);
@@ -43,11 +52,7 @@ const LineStepper = memo(function RenderLineStepper({
   return (
     <StepperRow
       title={describeLine(t, line)}
-      caption={
-        isShort
-          ? t('declaration.partOf', { part: formatNumber(t, quantity), total })
-          : t('declaration.allOf', { total })
-      }
+      caption={describeAmount()}
       isShort={isShort}
       text={field.value}
       keyboardType="decimal-pad"

@@ -10,7 +10,7 @@ import { useOverlays } from '../../components/overlays/useOverlays';
 import { StepperRow } from '../../components/StepperRow';
 import { TextField } from '../../components/TextField';
 import type { PackageInput } from '../../domain/forms/declarationValues';
-import { MAX_PACKAGE_COUNT } from '../../domain/input/quantity';
+import { MAX_PACKAGE_COUNT, parseCount } from '../../domain/input/quantity';
 import { PACKAGE_KINDS } from '../../domain/movement';
 import type { DeclarationForm } from '../../hooks/useDeclarationForm';
 import { describeInputError } from '../../i18n/describeInputError';
@@ -43,10 +43,10 @@ export function PackagesFormCard({
   }
 
   function describeCount({ count, declaredCount }: PackageInput): string | undefined {
-    if (declaredCount === undefined) {
+    if (declaredCount === undefined || 'error' in parseCount(count)) {
       return undefined;
     }
-    return Number(count) < declaredCount
+    return Number(count) !== declaredCount
       ? t('declaration.partOf', { part: Number(count), total: declaredCount })
       : t(isPartialDelivery ? 'declaration.allOf' : 'declaration.fromNote', {
           total: declaredCount,

@@ -4,10 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { ACTION_BUTTONS } from '../../components/actionButtons';
 import { Button } from '../../components/Button';
 import { DeclareButton } from '../../components/DeclareButton';
-import { conflictsWithOpenDeclaration, type Declaration } from '../../domain/declaration';
+import { type Declaration } from '../../domain/declaration';
 import { getSentOutcome } from '../../domain/forms/declarationSchema';
 import type { MeasuredLine } from '../../domain/forms/declarationValues';
 import type { Action } from '../../domain/movement';
+import { conflictsWithOpenDeclaration } from '../../domain/openDeclaration';
 import type { DeclarationForm } from '../../hooks/useDeclarationForm';
 import { useNow } from '../../hooks/useNow';
 

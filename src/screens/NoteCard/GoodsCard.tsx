@@ -16,8 +16,9 @@ import type { Account } from '../../domain/account';
 import { getFailure } from '../../domain/failure';
 import { getVisibleContent, type StoredNote } from '../../domain/storedNote';
 import { formatRetryTime } from '../../i18n/formatters';
-import { findProviderLink, loadProviderContent } from '../../services/notes/loadContent';
+import { findProviderLink, loadProviderContent } from '../../services/notes/providerContent';
 import { spacing } from '../../theme/metrics';
+import { describeContentSource } from './describeContentSource';
 import type { ContentStatus } from './useNoteContent';
 
 const SUMMARY_LINE_COUNT = 4;
@@ -102,6 +103,7 @@ export function GoodsCard(props: GoodsCardProps): ReactElement {
   }
 
   const { lines } = content;
+  const source = describeContentSource(t, note);
   return (
     <Card
       isList
@@ -121,13 +123,7 @@ export function GoodsCard(props: GoodsCardProps): ReactElement {
           />
         </View>
       )}
-      {!note.content && (
-        <Footnote
-          icon="information-outline"
-          text={t('note.goods.providerSource', { provider: findProviderLink(note)?.name })}
-          style={styles.footer}
-        />
-      )}
+      {source && <Footnote icon="information-outline" text={source} style={styles.footer} />}
     </Card>
   );
 }

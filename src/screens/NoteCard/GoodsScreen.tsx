@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Divider } from '../../components/DividedList';
+import { Footnote } from '../../components/Footnote';
 import { GoodsLineRow } from '../../components/GoodsLineRow';
 import { ScreenLayout } from '../../components/ScreenLayout';
 import { getVisibleContent } from '../../domain/storedNote';
@@ -14,6 +15,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { CARD_PADDING, radius, spacing } from '../../theme/metrics';
 import type { Palette } from '../../theme/palette';
 import { useThemedStyles } from '../../theme/usePalette';
+import { describeContentSource } from './describeContentSource';
 
 /** Every line of a note. The list is virtualised, since a note can have a thousand. */
 export function GoodsScreen({ route }: ScreenProps<'Goods'>): ReactElement {
@@ -21,6 +23,7 @@ export function GoodsScreen({ route }: ScreenProps<'Goods'>): ReactElement {
   const styles = useThemedStyles(createStyles);
   const { note } = useStoredNote(useAccount(route.params.accountId), route.params.locator);
   const marginBottom = useSafeAreaInsets().bottom + spacing.md;
+  const source = note && describeContentSource(t, note);
   const lines = (note && getVisibleContent(note)?.lines) ?? [];
   return (
     <ScreenLayout
@@ -31,6 +34,7 @@ export function GoodsScreen({ route }: ScreenProps<'Goods'>): ReactElement {
         data={lines}
         renderItem={({ item }) => <GoodsLineRow line={item} />}
         ItemSeparatorComponent={Divider}
+        ListHeaderComponent={source ? <Footnote icon="information-outline" text={source} /> : null}
         initialNumToRender={20}
         contentContainerStyle={[styles.card, { marginBottom }]}
       />

@@ -17,7 +17,7 @@ import { useAppCore } from '../../context/useAppCore';
 import type { Account } from '../../domain/account';
 import { useAccounts } from '../../hooks/useAccounts';
 import type { ScreenProps } from '../../navigation/routes';
-import { beginNoteVisit } from '../../services/notes/noteReadQuery';
+import { prepareNoteCard } from '../../services/notes/noteReadQuery';
 import type { NoteViewProps } from './NoteViewProps';
 
 /** AADE refuses to show the note to this company. A haulier can still take the goods. */
@@ -33,7 +33,7 @@ export function HiddenNoteView({ account, locator, live }: NoteViewProps): React
   function switchAccount(other: Account): void {
     const otherLocator = note?.qrUrl && !('url' in locator) ? { url: note.qrUrl } : locator;
     void core.accounts.activateAccount(other.id);
-    beginNoteVisit(core, other, otherLocator);
+    prepareNoteCard(core, other, otherLocator);
     navigation.popToTop();
     navigation.push('NoteCard', { accountId: other.id, locator: otherLocator });
   }

@@ -4,6 +4,7 @@ import type { NoteState } from '../../domain/note';
 import { getVisibleContent, type StoredNote } from '../../domain/storedNote';
 import { describeMovement, summarizeMovement } from '../../i18n/describeNote';
 import { formatDateTime, formatDay, joinParts } from '../../i18n/formatters';
+import { describeContentSource } from './describeContentSource';
 
 /** A plain-text summary. It holds no link, since whoever has the QR URL can declare transport. */
 export function buildShareText(
@@ -29,6 +30,7 @@ export function buildShareText(
   }
 
   const status = state.status === 'unknown' ? state.statusText : t(`status.${state.status}`);
+  const source = describeContentSource(t, note);
   const contentLines = content
     ? [
         `${t('note.issueDate')}: ${formatDay(t, content.issueDate)}`,
@@ -41,6 +43,7 @@ export function buildShareText(
     `${t('common.mark')}: ${state.mark}`,
     `${t('note.statusLine', { status })} (${formatDateTime(t, note.fetchedAt ?? note.scannedAt, 'short')})`,
     ...contentLines,
+    ...(source ? [source] : []),
     '',
     `${t('note.history.title')}:`,
     ...(state.movements.length > 0

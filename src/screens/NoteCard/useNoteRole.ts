@@ -23,7 +23,7 @@ export function useNoteRole(
   const { queryClient } = useAppCore();
   const queryKey = queryKeys.pickedRole(account.id, note.mark);
   const pickedRole = useSessionValue<Role>(queryKey);
-  const defaults = useRecord(records.defaults(account.id));
+  const defaults = useRecord(records.getDefaultsRecord(account.id));
   const selectableRoles = getSelectableRoles(note, account.vat);
   const isSettled = !isContentLoading && defaults !== undefined;
   const presetRole = isSettled

@@ -23,13 +23,16 @@ interface NoteListRowProps {
   onShowOptions?(summary: NoteSummary): void;
 }
 
-function describeStep(t: TFunction, { nextStep, isHidden, isUnconfirmed }: NoteSummary): string {
+function describeStep(
+  t: TFunction,
+  { nextStep, isHidden, isUnconfirmed, isStateOutdated }: NoteSummary,
+): string {
   if (isUnconfirmed) {
     return t('noteList.unconfirmedStep');
   }
   return nextStep
     ? t(`nextStep.${nextStep}`)
-    : t(isHidden ? 'noteList.hiddenStep' : 'noteList.unreadStep');
+    : t(isHidden && !isStateOutdated ? 'noteList.hiddenStep' : 'noteList.unreadStep');
 }
 
 export const NoteListRow = memo(function RenderNoteListRow({

@@ -12,7 +12,7 @@ import { useSingleFlight } from '../../hooks/useSingleFlight';
 import type { ScreenProps } from '../../navigation/routes';
 import { checkUnknownLink } from '../../services/notes/checkUnknownLink';
 import {
-  beginNoteVisit,
+  prepareNoteCard,
   markNoteScanned,
   restartNoteRead,
 } from '../../services/notes/noteReadQuery';
@@ -99,7 +99,7 @@ export function usePasteLink(account: Account): PasteLink {
         return showCard({ url: code.qrUrl });
       case 'note':
       case 'provider':
-        beginNoteVisit(core, account, { url: code.qrUrl });
+        prepareNoteCard(core, account, { url: code.qrUrl });
         return showCard({ url: code.qrUrl });
     }
   }

@@ -33,7 +33,7 @@ export function ScanView({ account }: { account: Account }): ReactElement {
   const camera = useCamera();
   const [isCollecting, setIsCollecting] = useState(false);
   const { feedback, onCodesRead } = useCodeReader(account, camera.viewProps.isActive, isCollecting);
-  const batchWork = useRecord(records.batchWork(account.id));
+  const batchWork = useRecord(records.getBatchWorkRecord(account.id));
   const collectedCount = batchWork?.collectedUrls.length ?? 0;
   const runId = batchWork?.run?.id;
   useInterruptedRun(account.id, batchWork?.run);

@@ -6,10 +6,10 @@ import { useToast } from '../../components/overlays/ToastProvider';
 import { useOverlays } from '../../components/overlays/useOverlays';
 import { useAppCore } from '../../context/useAppCore';
 import type { Account } from '../../domain/account';
-import { CodeGate } from '../../domain/CodeGate';
+import { ScanFrameFilter } from '../../domain/ScanFrameFilter';
 import type { ScannedCode } from '../../domain/links/parseScannedCode';
 import { checkUnknownLink } from '../../services/notes/checkUnknownLink';
-import { beginNoteVisit } from '../../services/notes/noteReadQuery';
+import { prepareNoteCard } from '../../services/notes/noteReadQuery';
 import { collectUrl } from '../../services/storage/batchWork';
 
 export type ScanFeedback = 'idle' | 'checking' | 'note' | 'group' | 'added' | 'repeat';
@@ -36,18 +36,18 @@ export function useCodeReader(
   const [feedback, setFeedback] = useState<ScanFeedback>('idle');
   const isHandling = useRef(false);
   const accountId = account.id;
-  const [gate] = useState(() => new CodeGate(core.platform.environment));
+  const [frameFilter] = useState(() => new ScanFrameFilter(core.platform.environment));
 
   // Another account or mode may read the last code again at once.
-  useEffect(() => gate.reset(), [accountId, gate, isCollecting]);
+  useEffect(() => frameFilter.reset(), [accountId, frameFilter, isCollecting]);
 
   useEffect(() => {
     if (isCameraActive) {
-      gate.resumeReads(Date.now());
+      frameFilter.resumeReads(Date.now());
     } else {
-      gate.removeExpiredTexts(Date.now());
+      frameFilter.removeExpiredTexts(Date.now());
     }
-  }, [gate, isCameraActive]);
+  }, [frameFilter, isCameraActive]);
 
   function refuseCode(message: string): void {
     core.haptics.playPulse('error');
@@ -55,7 +55,7 @@ export function useCodeReader(
   }
 
   async function signalRead(signal: ScanFeedback, durationMs: number): Promise<void> {
-    gate.lockReads(Date.now());
+    frameFilter.lockReads(Date.now());
     setFeedback(signal);
     core.haptics.playPulse(signal === 'repeat' ? 'warning' : 'success');
     AccessibilityInfo.announceForAccessibility(t(`scan.feedback.${signal}`));
@@ -106,7 +106,7 @@ export function useCodeReader(
         if (isCollecting) {
           return collectNote(code.qrUrl);
         }
-        beginNoteVisit(core, account, { url: code.qrUrl });
+        prepareNoteCard(core, account, { url: code.qrUrl });
         await signalRead('note', GREEN_OVERLAY_MS);
         return showCard(code.qrUrl);
     }
@@ -114,7 +114,7 @@ export function useCodeReader(
 
   async function onCodesRead(texts: string[]): Promise<void> {
     const isPaused = isHandling.current || !navigation.isFocused() || isOverlayOpen();
-    const code = gate.readFrame(texts, Date.now(), isPaused);
+    const code = frameFilter.readFrame(texts, Date.now(), isPaused);
     if (!code) {
       return;
     }

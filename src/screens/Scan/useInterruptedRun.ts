@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useAppCore } from '../../context/useAppCore';
 import type { BatchRun } from '../../domain/batch';
-import { getBatchProgress } from '../../services/declarations/runBatch';
+import { getBatchProgress } from '../../services/declarations/batchProgress';
 import { updateBatchRun } from '../../services/storage/batchWork';
 
 /** Reopens, once, the run that an app kill interrupted. It resumes only on a tap. */

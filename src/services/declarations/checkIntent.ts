@@ -1,16 +1,16 @@
 import type { Account, Role } from '../../domain/account';
 import { canAddressAction, getAllowedActions } from '../../domain/allowedActions';
+import { type Declaration } from '../../domain/declaration';
+import type { Failure } from '../../domain/failure';
+import type { DeclarationInput } from '../../domain/forms/declarationSchema';
+import { isTransportAction } from '../../domain/movement';
 import {
   canTransportStillArrive,
   conflictsWithOpenDeclaration,
   findOpenDeclaration,
   needsResendWarning,
   repeatsAcceptedTransport,
-  type Declaration,
-} from '../../domain/declaration';
-import type { Failure } from '../../domain/failure';
-import type { DeclarationInput } from '../../domain/forms/declarationSchema';
-import { isTransportAction } from '../../domain/movement';
+} from '../../domain/openDeclaration';
 import type { NoteLocator } from '../../domain/storedNote';
 import type { NoteRead } from '../notes/readNote';
 

@@ -26,7 +26,7 @@ export async function hasUnsettledHiddenStart(
   qrUrl: string,
   readStartedAt: number,
 ): Promise<boolean> {
-  const starts = await core.store.read(records.hiddenStarts(account.id));
+  const starts = await core.store.read(records.getHiddenStartsRecord(account.id));
   for (const start of starts.filter(other => getHost(other.qrUrl) !== getHost(qrUrl))) {
     const note = await core.notes.readNote(account, { url: start.qrUrl });
     const declarations = await core.declarations.readDeclarations(account.id, note);
@@ -43,7 +43,7 @@ export async function commitHiddenStart(
   account: Account,
   qrUrl: string,
 ): Promise<void> {
-  const record = records.hiddenStarts(account.id);
+  const record = records.getHiddenStartsRecord(account.id);
   const sentAt = Date.now();
   const recentStarts = (await core.store.read(record)).filter(
     start => start.qrUrl !== qrUrl && sentAt - start.sentAt < HIDDEN_START_LIFETIME_MS,

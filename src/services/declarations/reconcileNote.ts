@@ -1,5 +1,5 @@
 import type { Account } from '../../domain/account';
-import { findOpenDeclaration } from '../../domain/declaration';
+import { findOpenDeclaration } from '../../domain/openDeclaration';
 import { reconcileDeclarations } from '../../domain/reconcileDeclarations';
 import type { NoteLocator, StoredNote } from '../../domain/storedNote';
 import type { AppCore } from '../AppCore';
@@ -10,11 +10,11 @@ export async function reconcileNote(
   account: Account,
   locator: NoteLocator,
 ): Promise<StoredNote> {
-  const { note, isUnconfirmed } = await core.store.runExclusive(async () => {
+  const { note, openState } = await core.store.runExclusive(async () => {
     const storedNote = await core.notes.readNote(account, locator);
     const stored = await core.declarations.readDeclarations(account.id, storedNote);
     if (stored.some(({ id }) => core.declarations.inFlightIds.has(id))) {
-      return { note: storedNote, isUnconfirmed: true };
+      return { note: storedNote, openState: 'sending' };
     }
     const reconciled = reconcileDeclarations(
       stored,
@@ -26,9 +26,14 @@ export async function reconcileNote(
       core.declarations.putDeclarations(account.id, storedNote, reconciled);
     }
     const open = findOpenDeclaration(reconciled, storedNote, Date.now());
-    return { note: storedNote, isUnconfirmed: open?.state === 'unconfirmed' };
+    return { note: storedNote, openState: open?.state };
   });
-  return isUnconfirmed === (note.isUnconfirmed ?? false)
+  const isUnconfirmed = openState === 'sending' || openState === 'unconfirmed';
+  const isStateOutdated = openState === 'accepted';
+  const areFlagsCurrent =
+    isUnconfirmed === Boolean(note.isUnconfirmed) &&
+    isStateOutdated === Boolean(note.isStateOutdated);
+  return areFlagsCurrent
     ? note
-    : core.notes.updateNote(account, locator, () => ({ isUnconfirmed }));
+    : core.notes.updateNote(account, locator, () => ({ isUnconfirmed, isStateOutdated }));
 }

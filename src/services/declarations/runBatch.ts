@@ -3,32 +3,14 @@ import { stopsBatchRun, type BatchItem, type BatchRun, type BatchSkip } from '..
 import type { Failure } from '../../domain/failure';
 import type { AppCore } from '../AppCore';
 import { getNoteReadQuery } from '../notes/noteReadQuery';
-import { queryKeys } from '../queryKeys';
-import { setSessionValue } from '../sessionValues';
 import { updateBatchRun } from '../storage/batchWork';
+import { getBatchProgress, setBatchProgress } from './batchProgress';
 import { submitDeclaration, type SubmitResult } from './submitDeclaration';
 
 /** A note to declare. `resendOfId` names the unanswered declaration that the user was warned about. */
 export interface BatchTarget {
   item: BatchItem;
   resendOfId?: string;
-}
-
-/** What the run is doing in this process. Its results are in storage. */
-export interface BatchProgress {
-  isRunning: boolean;
-  currentUrl?: string;
-  isStopRequested?: boolean;
-  /** The failure that stopped the run by itself. */
-  stopFailure?: Failure;
-}
-
-export function getBatchProgress(core: AppCore, accountId: string): BatchProgress | undefined {
-  return core.queryClient.getQueryData(queryKeys.batchProgress(accountId));
-}
-
-function setProgress(core: AppCore, accountId: string, progress: BatchProgress): void {
-  setSessionValue(core.queryClient, queryKeys.batchProgress(accountId), progress);
 }
 
 function getSkip(result: SubmitResult): BatchSkip | undefined {
@@ -85,7 +67,7 @@ async function declareTargets(
     if (getBatchProgress(core, account.id)?.isStopRequested) {
       return undefined;
     }
-    setProgress(core, account.id, { isRunning: true, currentUrl: target.item.url });
+    setBatchProgress(core, account.id, { isRunning: true, currentUrl: target.item.url });
     const failure = getResultFailure(await declareTarget(core, account, run, target));
     if (failure && stopsBatchRun(failure)) {
       return failure;
@@ -107,17 +89,9 @@ export async function runBatch(
   if (getBatchProgress(core, account.id)?.isRunning) {
     return;
   }
-  setProgress(core, account.id, { isRunning: true });
+  setBatchProgress(core, account.id, { isRunning: true });
   await updateBatchRun(core.store, account.id, current => ({ ...current, isRunning: true }));
   const stopFailure = await declareTargets(core, account, run, targets);
   await updateBatchRun(core.store, account.id, current => ({ ...current, isRunning: false }));
-  setProgress(core, account.id, { isRunning: false, stopFailure });
-}
-
-/** Stops before the next note. A request in flight is never aborted. */
-export function stopBatch(core: AppCore, accountId: string): void {
-  const progress = getBatchProgress(core, accountId);
-  if (progress?.isRunning) {
-    setProgress(core, accountId, { ...progress, isStopRequested: true });
-  }
+  setBatchProgress(core, account.id, { isRunning: false, stopFailure });
 }

@@ -1,13 +1,13 @@
 import { Platform } from 'react-native';
 import { Camera } from 'react-native-vision-camera';
-import type { CameraPermission, CameraService } from '../AppServices';
+import type { CameraPermissionState, CameraService } from '../AppServices';
 import { ScannerView } from './ScannerView';
 
 export function createCamera(): CameraService {
   let hasRequested = false;
-  let pendingRequest: Promise<CameraPermission> | undefined;
+  let pendingRequest: Promise<CameraPermissionState> | undefined;
 
-  function getPermission(): CameraPermission {
+  function getPermission(): CameraPermissionState {
     const status = Camera.getCameraPermissionStatus();
     if (status === 'granted') {
       return 'granted';
@@ -21,12 +21,12 @@ export function createCamera(): CameraService {
     return status === 'not-determined' ? 'undetermined' : 'denied';
   }
 
-  function requestPermission(): Promise<CameraPermission> {
+  function requestPermission(): Promise<CameraPermissionState> {
     // Android's dialog changes AppState, which can trigger a second request. That request would
     // replace the first one's listener and leave its promise pending, so callers share one.
     pendingRequest ??= Camera.requestCameraPermission()
       // Rejects when Android has no foreground activity to show the dialog in.
-      .catch((): CameraPermission => 'denied')
+      .catch((): CameraPermissionState => 'denied')
       .finally(() => {
         hasRequested = true;
         pendingRequest = undefined;

@@ -1,6 +1,4 @@
 import type { Account, NoteDirection } from '../../domain/account';
-import { findProviderName } from '../../domain/links/providers';
-import type { StoredNote } from '../../domain/storedNote';
 import type { AppCore } from '../AppCore';
 import { updateDefaults } from '../storage/accountDefaults';
 import { records } from '../storage/records';
@@ -9,7 +7,7 @@ import { records } from '../storage/records';
 export async function loadContent(core: AppCore, account: Account, mark: string): Promise<boolean> {
   const [credentials, { lastContentDirection }] = await Promise.all([
     core.accounts.getCredentials(account),
-    core.store.read(records.defaults(account.id)),
+    core.store.read(records.getDefaultsRecord(account.id)),
   ]);
   const directions: NoteDirection[] =
     lastContentDirection === 'incoming' ? ['incoming', 'outgoing'] : ['outgoing', 'incoming'];
@@ -29,25 +27,4 @@ export async function loadContent(core: AppCore, account: Account, mark: string)
     }
   }
   return false;
-}
-
-export function findProviderLink(note: StoredNote): { url: string; name: string } | undefined {
-  for (const url of note.scannedUrls) {
-    const name = findProviderName(url);
-    if (name) {
-      return { url, name };
-    }
-  }
-  return undefined;
-}
-
-/** Fetches and stores the provider's copy of the document, for a company that AADE gives none. */
-export async function loadProviderContent(
-  core: AppCore,
-  account: Account,
-  providerUrl: string,
-  mark: string,
-): Promise<void> {
-  const providerContent = await core.providers.getNoteContent(providerUrl, mark);
-  await core.notes.updateNote(account, { mark }, () => ({ providerContent }));
 }

@@ -78,7 +78,7 @@ export function markNoteScanned(core: AppCore, account: Account, locator: NoteLo
 }
 
 /** Call this before the card opens, so that the status request does not wait for the screen. */
-export function beginNoteVisit(core: AppCore, account: Account, locator: NoteLocator): void {
+export function prepareNoteCard(core: AppCore, account: Account, locator: NoteLocator): void {
   void restartNoteRead(core, account, locator);
   markNoteScanned(core, account, locator);
 }

@@ -55,7 +55,7 @@ async function saveState(
   const hasTransportEvent = movements.some(
     ({ type, actorVat }) => isTransportAction(type) && actorVat === account.vat,
   );
-  const listedContent = await core.store.read(records.listedContent(account.id, mark));
+  const listedContent = await core.store.read(records.getListedContentRecord(account.id, mark));
   return core.notes.updateNote(account, locator, ({ fetchedAt = 0, content, wasHidden }) => {
     // A slow response must not replace that of a later request. A time in the future means only
     // that the phone's clock was set back.

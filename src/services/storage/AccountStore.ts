@@ -34,7 +34,7 @@ export class AccountStore {
     const profiles = await Promise.all(
       keys
         .filter(key => key.slice(key.indexOf('/')) === profileSuffix)
-        .map(key => this.store.read(records.profile(key.slice(0, -profileSuffix.length)))),
+        .map(key => this.store.read(records.getProfileRecord(key.slice(0, -profileSuffix.length)))),
     );
     const accounts = profiles
       .filter(profile => profile !== null)
@@ -81,7 +81,7 @@ export class AccountStore {
         await this.discardKey(account.keyRef);
         throw error;
       }
-      this.store.put(records.profile(account.id), account);
+      this.store.put(records.getProfileRecord(account.id), account);
 
       if (replaced) {
         await this.discardKey(replaced.keyRef);
@@ -102,7 +102,7 @@ export class AccountStore {
         records.accounts,
         accounts.map(other => (other.id === account.id ? { ...other, label } : other)),
       );
-      this.store.put(records.profile(account.id), { ...account, label });
+      this.store.put(records.getProfileRecord(account.id), { ...account, label });
     });
   }
 

@@ -15,7 +15,7 @@ export function joinDeclarations(lists: Declaration[][]): Declaration[] {
 /** Prefers `qrUrl` to a scanned link, because a provider's link leads to it but not the reverse. */
 function getWrittenRecord(accountId: string, note: StoredNote): StoredRecord<Declaration[]> {
   const noteId = !note.mark && note.qrUrl ? getUrlKey(note.qrUrl) : getNoteIds(note)[0];
-  return records.declarations(accountId, noteId);
+  return records.getDeclarationsRecord(accountId, noteId);
 }
 
 /**
@@ -31,7 +31,9 @@ export class DeclarationStore {
   async readDeclarations(accountId: string, note: StoredNote): Promise<Declaration[]> {
     return joinDeclarations(
       await Promise.all(
-        getNoteIds(note).map(noteId => this.store.read(records.declarations(accountId, noteId))),
+        getNoteIds(note).map(noteId =>
+          this.store.read(records.getDeclarationsRecord(accountId, noteId)),
+        ),
       ),
     );
   }

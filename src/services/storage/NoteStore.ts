@@ -37,30 +37,31 @@ export class NoteStore {
 
   /** Reads the index, and rebuilds it from the note records when it is corrupt. */
   async readIndex(account: Account): Promise<NoteSummary[]> {
-    const storedIndex = await this.store.read(records.noteIndex(account.id));
+    const storedIndex = await this.store.read(records.getNoteIndexRecord(account.id));
     if (storedIndex) {
       return storedIndex;
     }
     const noteIds = await this.store.listNames(account.id, NOTE_NAME_PREFIX);
     const notes = await Promise.all(
-      noteIds.map(id => this.store.read(records.note(account.id, id))),
+      noteIds.map(id => this.store.read(records.getNoteRecord(account.id, id))),
     );
     // Another caller can have rebuilt the index and added a note to it in the meantime.
-    const currentIndex = await this.store.read(records.noteIndex(account.id));
+    const currentIndex = await this.store.read(records.getNoteIndexRecord(account.id));
     if (currentIndex) {
       return currentIndex;
     }
     const index = sortNewestFirst(
       notes.flatMap(note => (note ? [summarizeNote(note, account.vat)] : [])),
     );
-    this.store.put(records.noteIndex(account.id), index);
+    this.store.put(records.getNoteIndexRecord(account.id), index);
     return index;
   }
 
   /** Returns an empty, unsaved note when the account has none for `locator`. */
   async readNote(account: Account, locator: NoteLocator): Promise<StoredNote> {
     const summary = findSummary(await this.readIndex(account), getLocatorId(locator));
-    const note = summary && (await this.store.read(records.note(account.id, summary.ids[0])));
+    const note =
+      summary && (await this.store.read(records.getNoteRecord(account.id, summary.ids[0])));
     const emptyNote = createStoredNote(locator, summary?.scannedAt ?? Date.now());
     return note ? mergeNotes(note, emptyNote) : emptyNote;
   }
@@ -80,7 +81,7 @@ export class NoteStore {
       const ids = getNoteIds(mergeNotes(note, getChanges(note)));
       const sameNotes = index.filter(summary => summary.ids.some(id => ids.includes(id)));
       for (const summary of sameNotes) {
-        const sameNote = await this.store.read(records.note(account.id, summary.ids[0]));
+        const sameNote = await this.store.read(records.getNoteRecord(account.id, summary.ids[0]));
         note = sameNote ? mergeNotes(sameNote, note) : note;
       }
       note = mergeNotes(note, getChanges(note));
@@ -96,10 +97,10 @@ export class NoteStore {
       const removed = findSummary(index, getLocatorId(locator));
       if (removed) {
         this.store.put(
-          records.noteIndex(account.id),
+          records.getNoteIndexRecord(account.id),
           index.filter(summary => summary !== removed),
         );
-        this.store.remove(records.note(account.id, removed.ids[0]));
+        this.store.remove(records.getNoteRecord(account.id, removed.ids[0]));
       }
     });
   }
@@ -112,19 +113,19 @@ export class NoteStore {
   ): void {
     const summary = summarizeNote(note, account.vat);
     const [noteId] = summary.ids;
-    this.store.put(records.note(account.id, noteId), note);
+    this.store.put(records.getNoteRecord(account.id, noteId), note);
     if (JSON.stringify(replaced) === JSON.stringify([summary])) {
       return;
     }
     const others = index.filter(other => !replaced.includes(other));
     const evicted = others.length >= MAX_NOTE_COUNT ? findEvictedSummary(others) : undefined;
     this.store.put(
-      records.noteIndex(account.id),
+      records.getNoteIndexRecord(account.id),
       sortNewestFirst([summary, ...others.filter(other => other !== evicted)]),
     );
     for (const { ids } of evicted ? [...replaced, evicted] : replaced) {
       if (ids[0] !== noteId) {
-        this.store.remove(records.note(account.id, ids[0]));
+        this.store.remove(records.getNoteRecord(account.id, ids[0]));
       }
     }
   }

@@ -12,7 +12,10 @@ export function updateDefaults(
   getChanges: (defaults: AccountDefaults) => Partial<AccountDefaults>,
 ): Promise<void> {
   return store
-    .update(records.defaults(accountId), defaults => ({ ...defaults, ...getChanges(defaults) }))
+    .update(records.getDefaultsRecord(accountId), defaults => ({
+      ...defaults,
+      ...getChanges(defaults),
+    }))
     .catch(() => undefined);
 }
 

@@ -10,14 +10,14 @@ export function collectUrl(
   url: string,
 ): Promise<'added' | 'repeat' | 'full'> {
   return store.runExclusive(async () => {
-    const work = await store.read(records.batchWork(accountId));
+    const work = await store.read(records.getBatchWorkRecord(accountId));
     if (work.collectedUrls.map(getUrlKey).includes(getUrlKey(url))) {
       return 'repeat';
     }
     if (work.collectedUrls.length >= MAX_BATCH_SIZE) {
       return 'full';
     }
-    store.put(records.batchWork(accountId), {
+    store.put(records.getBatchWorkRecord(accountId), {
       ...work,
       collectedUrls: [...work.collectedUrls, url],
     });
@@ -26,14 +26,17 @@ export function collectUrl(
 }
 
 export function clearCollectedUrls(store: RecordStore, accountId: string): Promise<void> {
-  return store.update(records.batchWork(accountId), work => ({ ...work, collectedUrls: [] }));
+  return store.update(records.getBatchWorkRecord(accountId), work => ({
+    ...work,
+    collectedUrls: [],
+  }));
 }
 
 /** Replaces the account's run. Collected codes become the run's items, so they are cleared. */
 export function saveBatchRun(store: RecordStore, accountId: string, run: BatchRun): Promise<void> {
   return store.runExclusive(async () => {
-    const { collectedUrls } = await store.read(records.batchWork(accountId));
-    await store.commit(records.batchWork(accountId), {
+    const { collectedUrls } = await store.read(records.getBatchWorkRecord(accountId));
+    await store.commit(records.getBatchWorkRecord(accountId), {
       collectedUrls: run.source === 'scanned' ? [] : collectedUrls,
       run,
     });
@@ -47,6 +50,9 @@ export function updateBatchRun(
   change: (run: BatchRun) => BatchRun | undefined,
 ): Promise<void> {
   return store
-    .update(records.batchWork(accountId), work => ({ ...work, run: work.run && change(work.run) }))
+    .update(records.getBatchWorkRecord(accountId), work => ({
+      ...work,
+      run: work.run && change(work.run),
+    }))
     .catch(() => undefined);
 }

@@ -153,6 +153,7 @@ const hasNoteFields = createObjectGuard<StoredNote>({
   providerContent: createOptionalGuard(isNoteContent),
   wasHidden: isOptionalBoolean,
   isUnconfirmed: isOptionalBoolean,
+  isStateOutdated: isOptionalBoolean,
 });
 
 export const isStoredNote: Guard<StoredNote> = (value): value is StoredNote =>
@@ -173,6 +174,7 @@ export const isNoteSummary = createObjectGuard<NoteSummary>({
   scannedAt: isNumber,
   isHidden: isOptionalBoolean,
   isUnconfirmed: isOptionalBoolean,
+  isStateOutdated: isOptionalBoolean,
   searchText: isString,
 });
 

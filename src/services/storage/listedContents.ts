@@ -11,15 +11,15 @@ export function saveListedContents(
   contents: NoteContent[],
 ): Promise<void> {
   return store.runExclusive(async () => {
-    const savedMarks = await store.read(records.listedMarks(accountId));
+    const savedMarks = await store.read(records.getListedMarksRecord(accountId));
     const latestContents = contents.slice(-MAX_LISTED_CONTENT_COUNT).reverse();
     const marks = [...new Set([...latestContents.map(content => content.mark), ...savedMarks])];
-    store.put(records.listedMarks(accountId), marks.slice(0, MAX_LISTED_CONTENT_COUNT));
+    store.put(records.getListedMarksRecord(accountId), marks.slice(0, MAX_LISTED_CONTENT_COUNT));
     for (const content of latestContents) {
-      store.put(records.listedContent(accountId, content.mark), content);
+      store.put(records.getListedContentRecord(accountId, content.mark), content);
     }
     for (const mark of marks.slice(MAX_LISTED_CONTENT_COUNT)) {
-      store.remove(records.listedContent(accountId, mark));
+      store.remove(records.getListedContentRecord(accountId, mark));
     }
   });
 }

@@ -59,59 +59,59 @@ export const records = {
   } satisfies StoredRecord<Account[] | null>,
 
   /** A copy of one account, from which a corrupt account list is rebuilt. */
-  profile: (accountId: string): StoredRecord<Account | null> => ({
+  getProfileRecord: (accountId: string): StoredRecord<Account | null> => ({
     accountId,
     name: PROFILE_NAME,
     parse: createParser(isAccount, null),
   }),
 
-  defaults: (accountId: string): StoredRecord<AccountDefaults> => ({
+  getDefaultsRecord: (accountId: string): StoredRecord<AccountDefaults> => ({
     accountId,
     name: 'defaults',
     parse: createParser(isAccountDefaults, { recentVehicles: [] }),
   }),
 
   /** Most recently scanned first. */
-  noteIndex: (accountId: string): StoredRecord<NoteSummary[] | null> => ({
+  getNoteIndexRecord: (accountId: string): StoredRecord<NoteSummary[] | null> => ({
     accountId,
     name: 'index',
     parse: createRebuildableListParser(isNoteSummary),
   }),
 
-  note: (accountId: string, noteId: string): StoredRecord<StoredNote | null> => ({
+  getNoteRecord: (accountId: string, noteId: string): StoredRecord<StoredNote | null> => ({
     accountId,
     name: NOTE_NAME_PREFIX + noteId,
     parse: createParser(isStoredNote, null),
   }),
 
   /** Oldest first. They outlive the note's own record. */
-  declarations: (accountId: string, noteId: string): StoredRecord<Declaration[]> => ({
+  getDeclarationsRecord: (accountId: string, noteId: string): StoredRecord<Declaration[]> => ({
     accountId,
     name: `declarations/${noteId}`,
     parse: json => filterValid(json, isDeclaration),
   }),
 
   /** The recent starts of hidden notes. They index the declarations that have no MARK yet. */
-  hiddenStarts: (accountId: string): StoredRecord<HiddenStart[]> => ({
+  getHiddenStartsRecord: (accountId: string): StoredRecord<HiddenStart[]> => ({
     accountId,
     name: 'hiddenStarts',
     parse: json => filterValid(json, isHiddenStart),
   }),
 
-  listedContent: (accountId: string, mark: string): StoredRecord<NoteContent | null> => ({
+  getListedContentRecord: (accountId: string, mark: string): StoredRecord<NoteContent | null> => ({
     accountId,
     name: `listed/${mark}`,
     parse: createParser(isNoteContent, null),
   }),
 
-  /** The MARKs that have a `listedContent` entry, most recently listed first. */
-  listedMarks: (accountId: string): StoredRecord<string[]> => ({
+  /** The MARKs that have a listed content record, most recently listed first. */
+  getListedMarksRecord: (accountId: string): StoredRecord<string[]> => ({
     accountId,
     name: 'listedMarks',
     parse: json => filterValid(json, isString),
   }),
 
-  batchWork: (accountId: string): StoredRecord<BatchWork> => ({
+  getBatchWorkRecord: (accountId: string): StoredRecord<BatchWork> => ({
     accountId,
     name: 'batch',
     parse: createParser(isBatchWork, { collectedUrls: [] }),

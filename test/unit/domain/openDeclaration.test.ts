@@ -1,8 +1,8 @@
+import { isDefiniteRefusal } from '../../../src/domain/declaration';
 import {
   conflictsWithOpenDeclaration,
   findOpenDeclaration,
-  isDefiniteRefusal,
-} from '../../../src/domain/declaration';
+} from '../../../src/domain/openDeclaration';
 import { buildDeclaration, buildMovement, buildNote, HAULIER } from './builders';
 
 const issued = buildNote('issued');

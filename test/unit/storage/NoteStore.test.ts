@@ -27,10 +27,10 @@ describe('at 1,000 notes', () => {
     const index = Array.from({ length: MAX_NOTE_COUNT }, (_, scannedAt) => {
       const mark = String(scannedAt);
       const note = { ...(notesByMark[mark] ?? buildNote('issued')), mark, scannedAt };
-      phone.core.store.put(records.note(account.id, mark), note);
+      phone.core.store.put(records.getNoteRecord(account.id, mark), note);
       return summarizeNote(note, account.vat);
     });
-    phone.core.store.put(records.noteIndex(account.id), index.reverse());
+    phone.core.store.put(records.getNoteIndexRecord(account.id), index.reverse());
   }
 
   test.each([
@@ -53,7 +53,7 @@ describe('at 1,000 notes', () => {
   });
 
   test('the declarations of an evicted note stay', async () => {
-    const record = records.declarations(account.id, '0');
+    const record = records.getDeclarationsRecord(account.id, '0');
     fillStore({});
     phone.core.store.put(record, [buildDeclaration()]);
     await addNote('1000');

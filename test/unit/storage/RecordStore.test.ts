@@ -1,7 +1,7 @@
 import { records } from '../../../src/services/storage/records';
 import { createPhone } from './testPhone';
 
-const record = records.listedMarks('account1');
+const record = records.getListedMarksRecord('account1');
 let storage;
 let store;
 

@@ -4,7 +4,18 @@ import { createPhone, FIXTURE_ENTRIES } from './testPhone';
 
 // The stores wrote the fixture. Once format 1 is released, a failure here calls for a migration.
 
-const KINDS_BY_NAME = { index: 'noteIndex', listed: 'listedContent', batch: 'batchWork' };
+/** The member of `records` for each name in a storage key. Top-level records keep their name. */
+const KINDS_BY_NAME = {
+  profile: 'getProfileRecord',
+  defaults: 'getDefaultsRecord',
+  index: 'getNoteIndexRecord',
+  note: 'getNoteRecord',
+  declarations: 'getDeclarationsRecord',
+  hiddenStarts: 'getHiddenStartsRecord',
+  listed: 'getListedContentRecord',
+  listedMarks: 'getListedMarksRecord',
+  batch: 'getBatchWorkRecord',
+};
 
 function parseKey(key) {
   const [, accountId, name, id] = /^(?:account\/([^/]+)\/)?([^/]+)\/?(.*)$/.exec(key);
@@ -60,13 +71,13 @@ describe.each([
   });
 
   test('is rebuilt from the notes: noteIndex', async () => {
-    const { key } = ONE_OF_EACH_KIND.find(({ kind }) => kind === 'noteIndex');
+    const { key } = ONE_OF_EACH_KIND.find(({ kind }) => kind === KINDS_BY_NAME.index);
     expect((await openWithCorruptRecord(key))[key]).toEqual(fixture[key]);
   });
 });
 
 test("one bad declaration leaves the note's others", async () => {
-  const { key } = RECORDS.find(({ kind }) => kind === 'declarations');
+  const { key } = RECORDS.find(({ kind }) => kind === KINDS_BY_NAME.declarations);
   const text = JSON.stringify([{ id: 1 }, ...fixture[key]]);
   expect((await openEntries({ ...FIXTURE_ENTRIES, [key]: text }))[key]).toEqual(fixture[key]);
 });

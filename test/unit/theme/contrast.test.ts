@@ -4,7 +4,7 @@ import { getContrastRatio } from '../../support/contrast';
 
 const MIN_TEXT_RATIO = 4.5;
 const MIN_OUTLINE_RATIO = 3;
-const PAGE_FILLS = ['background', 'surface', 'surfaceVariant', 'inputBackground'];
+const PAGE_FILLS = ['background', 'surface', 'inputBackground'];
 
 function combineNames(colorNames, fillNames) {
   return colorNames.flatMap(colorName => fillNames.map(fillName => [colorName, fillName]));

@@ -16,7 +16,7 @@ const KIND_PRIORITY: Array<ScannedCode['kind']> = [
 ];
 
 /** Turns the camera's stream of frames into single reads. All its state changes synchronously. */
-export class CodeGate {
+export class ScanFrameFilter {
   private lockedUntil = 0;
   /** The time at which each handled text was last in the frame. */
   private readonly handledTexts = new Map<string, number>();
