@@ -21,7 +21,7 @@ export function NoteHeadline({
 }: NoteHeadlineProps): ReactElement {
   return (
     <SplitRow>
-      <View style={styles.text}>
+      <View style={[styles.text, isSingleLine && styles.singleLineText]}>
         <ThemedText variant="strong" numberOfLines={isSingleLine ? 1 : 2}>
           {title}
         </ThemedText>
@@ -41,5 +41,6 @@ export function NoteHeadline({
 }
 
 const styles = StyleSheet.create({
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+  text: { flexGrow: 1, flexShrink: 1 },
+  singleLineText: { flexBasis: 150 },
 });

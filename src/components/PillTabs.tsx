@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { radius, spacing } from '../theme/metrics';
 import type { Palette } from '../theme/palette';
@@ -18,8 +18,18 @@ export function PillTabs<Value extends string>({
   onSelect,
 }: PillTabsProps<Value>): ReactElement {
   const styles = useThemedStyles(createStyles);
+  const scrollRef = useRef<ScrollView>(null);
+
+  function revealSelectedTab(): void {
+    if (tabs.at(-1)?.value === selectedValue) {
+      scrollRef.current?.scrollToEnd({ animated: false });
+    }
+  }
+
   return (
     <ScrollView
+      ref={scrollRef}
+      onContentSizeChange={revealSelectedTab}
       horizontal
       role="tablist"
       showsHorizontalScrollIndicator={false}

@@ -29,7 +29,7 @@ export function ScreenHeader({
   const sideWidth = Math.max(actions.length, 1) * MIN_TOUCH_SIZE;
   return (
     <View style={[styles.header, { paddingTop: top }]}>
-      <View style={[styles.backSlot, { width: sideWidth }]}>
+      <View style={[styles.backSlot, { maxWidth: sideWidth }]}>
         {onBack && (
           <IconButton label={t('common.back')} icon="arrow-left" color="onFill" onPress={onBack} />
         )}
@@ -78,7 +78,7 @@ const createStyles = (palette: Palette) =>
       borderBottomColor: palette.primary,
       backgroundColor: palette.headerBackground,
     },
-    backSlot: { flexDirection: 'row', flexShrink: 1000, minWidth: MIN_TOUCH_SIZE },
+    backSlot: { flexDirection: 'row', flexGrow: 1000, flexBasis: MIN_TOUCH_SIZE },
     titles: { flexGrow: 1, flexShrink: 1, minHeight: 54, justifyContent: 'center' },
     actionSlot: { flexDirection: 'row' },
   });

@@ -80,13 +80,14 @@ export function StepperRow(props: StepperRowProps): ReactElement {
 const createStyles = (palette: Palette) =>
   StyleSheet.create({
     row: { gap: spacing.xs, paddingVertical: spacing.sm },
-    titles: { flexGrow: 1, flexBasis: 120 },
+    // A long title takes the whole line, and the stepper the next.
+    titles: { flexGrow: 1000, maxWidth: '100%' },
     stepper: {
       flexDirection: 'row',
       alignItems: 'center',
       gap: spacing.xs,
       flexGrow: 1,
-      flexBasis: 176,
+      flexBasis: 184,
     },
     button: { borderRadius: radius.control, backgroundColor: palette.tones.neutral.fill },
     input: {
