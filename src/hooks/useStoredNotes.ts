@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { useAppCore } from '../context/useAppCore';
 import type { Account } from '../domain/account';
 import type { Declaration } from '../domain/declaration';
+import type { NoteSummary } from '../domain/noteSummary';
 import { getLocatorId, type NoteLocator, type StoredNote } from '../domain/storedNote';
 import { joinDeclarations } from '../services/storage/DeclarationStore';
 import { findSummary } from '../services/storage/NoteStore';
@@ -26,13 +27,18 @@ function useRecordsById<Value>(
   return new Map(uniqueIds.map((id, index) => [id, results[index]?.data as Value | undefined]));
 }
 
+/** For each of `locatorIds`, every identifier of its note. It passes over the index once. */
+function findIdLists(index: NoteSummary[], locatorIds: string[]): string[][] {
+  const requestedIds = new Set(locatorIds);
+  const matches = index.filter(summary => summary.ids.some(id => requestedIds.has(id)));
+  return locatorIds.map(id => findSummary(matches, id)?.ids ?? []);
+}
+
 /** What the phone holds for each of `locators`. It follows a note when two records merge. */
 export function useStoredNotes(account: Account, locators: NoteLocator[]): NoteWithDeclarations[] {
   const { index } = useNoteIndex(account);
-  const idLists = useMemo(
-    () => locators.map(locator => findSummary(index ?? [], getLocatorId(locator))?.ids ?? []),
-    [index, locators],
-  );
+  const locatorIds = useMemo(() => locators.map(getLocatorId), [locators]);
+  const idLists = useMemo(() => findIdLists(index ?? [], locatorIds), [index, locatorIds]);
   const notes = useRecordsById(
     idLists.flatMap(ids => ids.slice(0, 1)),
     id => records.getNoteRecord(account.id, id),

@@ -16,8 +16,7 @@ import { useRecord } from '../../hooks/useRecord';
 import { useReturnToScan } from '../../hooks/useReturnToScan';
 import { describeFailure } from '../../i18n/describeFailure';
 import type { ScreenProps } from '../../navigation/routes';
-import { readGroup } from '../../services/notes/readGroup';
-import { queryKeys } from '../../services/queryKeys';
+import { getGroupQuery } from '../../services/notes/groupQuery';
 import { records } from '../../services/storage/records';
 import { BatchSelection } from './BatchSelection';
 
@@ -36,15 +35,7 @@ function GroupBatch({
   const { t } = useTranslation();
   const core = useAppCore();
   const backAction = { label: t('batch.group.backToScan'), onPress: useReturnToScan() };
-  const {
-    data: urls,
-    error,
-    refetch,
-  } = useQuery({
-    queryKey: queryKeys.group(account.id, groupId),
-    queryFn: () => readGroup(core, account, groupId),
-    gcTime: 0,
-  });
+  const { data: urls, error, refetch } = useQuery(getGroupQuery(core, account, groupId));
 
   if (urls && urls.length > 0 && urls.length <= MAX_BATCH_SIZE) {
     return (

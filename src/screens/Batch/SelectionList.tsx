@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import { useCallback, type ReactElement } from 'react';
+import { memo, useCallback, useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
@@ -42,6 +42,35 @@ function describeEligibility(
 }
 
 /** A tap ticks an eligible row, and opens the card of any other. */
+const SelectionRows = memo(function RenderSelectionRows({
+  account,
+  rows,
+  onToggle,
+}: Omit<SelectionListProps, 'onSelectAll'>): ReactElement {
+  const { t } = useTranslation();
+  const openNote = useOpenNote(account);
+  const openUrl = useCallback((url: string) => openNote({ url }), [openNote]);
+  return (
+    <DividedList>
+      {rows.map(row => {
+        const { title, number, badge } = describeBatchRow(t, row, account.vat);
+        const { marker, text } = describeEligibility(t, row);
+        return (
+          <BatchRowView
+            key={row.url}
+            url={row.url}
+            marker={marker}
+            title={title}
+            caption={joinParts([number, text])}
+            badge={row.read && !row.read.failure ? badge : undefined}
+            onPress={row.exclusion ? openUrl : onToggle}
+          />
+        );
+      })}
+    </DividedList>
+  );
+});
+
 export function SelectionList({
   account,
   rows,
@@ -49,8 +78,8 @@ export function SelectionList({
   onSelectAll,
 }: SelectionListProps): ReactElement {
   const { t } = useTranslation();
-  const openNote = useOpenNote(account);
-  const openUrl = useCallback((url: string) => openNote({ url }), [openNote]);
+  // Drawing 50 rows must not hold up the status requests, so it yields to them.
+  const deferredRows = useDeferredValue(rows, []);
   const readCount = rows.filter(row => row.read).length;
   const eligibleCount = rows.filter(row => !row.exclusion).length;
   const selectedCount = rows.filter(row => row.isSelected).length;
@@ -75,21 +104,7 @@ export function SelectionList({
             />
           )}
         </SplitRow>
-        {rows.map(row => {
-          const { title, number, badge } = describeBatchRow(t, row, account.vat);
-          const { marker, text } = describeEligibility(t, row);
-          return (
-            <BatchRowView
-              key={row.url}
-              url={row.url}
-              marker={marker}
-              title={title}
-              caption={joinParts([number, text])}
-              badge={row.read && !row.read.failure ? badge : undefined}
-              onPress={row.exclusion ? openUrl : onToggle}
-            />
-          );
-        })}
+        <SelectionRows account={account} rows={deferredRows} onToggle={onToggle} />
       </DividedList>
     </Card>
   );

@@ -9,6 +9,7 @@ import type { Account } from '../../domain/account';
 import { ScanFrameFilter } from '../../domain/ScanFrameFilter';
 import type { ScannedCode } from '../../domain/links/parseScannedCode';
 import { checkUnknownLink } from '../../services/notes/checkUnknownLink';
+import { getGroupQuery } from '../../services/notes/groupQuery';
 import { prepareNoteCard } from '../../services/notes/noteReadQuery';
 import { collectUrl } from '../../services/storage/batchWork';
 
@@ -99,6 +100,7 @@ export function useCodeReader(
       case 'unknownLink':
         return handleUnknownLink(code.qrUrl);
       case 'group':
+        void core.queryClient.prefetchQuery(getGroupQuery(core, account, code.groupId));
         await signalRead('group', GREEN_OVERLAY_MS);
         return navigation.navigate('Batch', { accountId, groupId: code.groupId });
       case 'note':
